@@ -1,0 +1,27 @@
+export const DISTANCE_UNITS = ["km", "mi"] as const;
+export type DistanceUnit = (typeof DISTANCE_UNITS)[number];
+
+export const APPEARANCES = ["system", "light", "dark"] as const;
+
+export interface Preferences {
+  overlayOn: boolean;
+  distanceUnit: DistanceUnit;
+  appearance: (typeof APPEARANCES)[number];
+}
+
+/** An address is null until the user sets their own, so that a new default reaches everyone else. */
+export interface Settings extends Preferences {
+  elevationUrl: string | null;
+  overlayUrl: string | null;
+  /** Null until the user first changes a setting. */
+  updatedAt: string | null;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  overlayOn: false,
+  distanceUnit: "km",
+  appearance: "system",
+  elevationUrl: null,
+  overlayUrl: null,
+  updatedAt: null,
+};

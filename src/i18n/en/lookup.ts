@@ -1,0 +1,8 @@
+export const lookup = {
+  lat: "Latitude",
+  lon: "Longitude",
+  find: "Find",
+  expected: { lat: "Enter a number, such as 46.5", lon: "Enter a number, such as -8.25" },
+  published: "Published height",
+  groups: { peaks: "Peaks", volcanoes: "Volcanoes", belowSeaLevel: "Below sea level" },
+} as const;

@@ -1,0 +1,20 @@
+export const map = {
+  label: "Map",
+  overlay: "Topo",
+  overlayLabel: "Topographic overlay",
+  locate: "My location",
+  readHere: "Read here",
+  zoomIn: "Zoom in",
+  zoomOut: "Zoom out",
+  collapse: "Collapse the card",
+  expand: "Expand the card",
+  invitation: { title: "How high is it there?", message: "Tap anywhere on the map to read the ground's height." },
+  credits: "OpenFreeMap © OpenMapTiles © OpenStreetMap",
+  overlayCredits: "OpenTopoMap-R · Donation · © OpenStreetMap",
+  location: {
+    denied: "Location is off for Spotheight. Allow it in system settings.",
+    "switched-off": "Location is off on this phone. Turn it on in system settings.",
+    "no-fix": "Your position could not be found in time. Try again under open sky.",
+    openSettings: "Open settings",
+  },
+} as const;

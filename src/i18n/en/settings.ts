@@ -1,0 +1,36 @@
+export const settings = {
+  overlay: "Topographic overlay",
+  overlayChoices: { off: "Off", on: "On" },
+  unit: "Distance unit",
+  unitNote: "Heights are always in metres.",
+  units: { km: "km", mi: "mi" },
+  appearance: "Appearance",
+  appearances: { system: "System", light: "Light", dark: "Dark" },
+  data: "On this phone",
+  cache: {
+    clear: "Clear cache",
+    size_zero: "No heights stored",
+    size_one: "1 height stored for offline use",
+    size_other: "{{figure}} heights stored for offline use",
+    question: "Clear the cache?",
+    message: "Heights will be fetched again when you next need them. Favorites and routes keep theirs.",
+    cleared: "Cache cleared",
+    failed: "The cache could not be cleared",
+  },
+  sources: "Data sources",
+  address: {
+    label: "Address",
+    elevationUrl: {
+      title: "Elevation address",
+      help: "A server that runs Open Topo Data. The coordinates that you look up go there. Changing it clears the cache.",
+    },
+    overlayUrl: {
+      title: "Overlay tile address",
+      help: "A server of 256-pixel map tiles, with {z}, {x} and {y} in its address.",
+    },
+    useDefault: "Use default",
+    insecure: "The address must start with https://",
+    malformed: "This is not a complete web address",
+    notTemplate: "The address must contain {z}, {x} and {y}",
+  },
+} as const;

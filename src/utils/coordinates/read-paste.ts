@@ -1,0 +1,90 @@
+import { MAX_BULK_POINTS, MAX_PASTE_LENGTH } from "@/constants/limits";
+import type { Point } from "@/data/geo";
+import { plainText, toNumber, withoutInvisibles } from "./plain-text";
+import { readLine, type LineResult } from "./read-line";
+import { readHeader, readRow, type Header } from "./table";
+import type { Refusal } from "./types";
+
+const MAX_LINE_LENGTH = 2000;
+// Blank, a row of empty cells, or the rule under a table's headings.
+const EMPTY = /^[\s,;|"]*$|^[\s|:+=-]{3,}$/;
+
+export interface PastedPoint extends Point {
+  lineNo: number;
+  name?: string;
+}
+
+export interface InvalidLine extends Refusal {
+  lineNo: number;
+  text: string;
+}
+
+export interface Paste {
+  points: PastedPoint[];
+  invalidLines: InvalidLine[];
+  /** How many sound pairs came after the last one that is kept. */
+  overLimit: number;
+  /** How many lines with text on them stood above the header. */
+  skipped: number;
+}
+
+/** A copied range of cells ends with a line break, which starts no further line. */
+export const linesOf = (text: string): string[] => text.replace(/(?:\r\n|\r|\n)$/, "").split(/\r\n|[\r\n\u2028\u2029]/);
+
+/**
+ * In a table without a header, a row whose latitude is missing or whole would give its longitude and its height as
+ * the pair. It gives itself away by having its pair one column further on than most rows do.
+ */
+function flagSlippedRows(lines: string[], results: (LineResult | null)[]): (LineResult | null)[] {
+  const counts = new Map<string, number>();
+  const slippedFrom = results.map((result, i) => {
+    if (!result || "problem" in result) return null;
+    const cells = plainText(lines[i]).split(/[\t;]/.test(lines[i]) ? /[\t;]/ : ",");
+    const column = cells.findIndex(
+      (cell, at) => toNumber(cell) === result.lat && toNumber(cells[at + 1] ?? "") === result.lon,
+    );
+    const layout = `${cells.length}:${column}`;
+    if (column >= 0) counts.set(layout, (counts.get(layout) ?? 0) + 1);
+    return column > 0 && /^[-+\d\s]*$/.test(cells[column - 1]) ? `${cells.length}:${column - 1}` : "";
+  });
+  const most = Math.max(1, slippedFrom.filter((layout) => layout !== null).length / 2);
+  return results.map((result, i) => ((counts.get(slippedFrom[i] ?? "") ?? 0) > most ? { problem: "unclear" } : result));
+}
+
+/** A result for each line, or null for one that is empty, a header, or above the first header. */
+function readLines(lines: string[]): { results: (LineResult | null)[]; skipped: number } {
+  const headers = lines.map((line) => (line.length > MAX_LINE_LENGTH ? null : readHeader(line)));
+  const firstHeader = headers.findIndex(Boolean);
+  let header: Header | null = null;
+  let skipped = 0;
+
+  const results = lines.map((line, i): LineResult | null => {
+    header = headers[i] ?? header;
+    if (headers[i] || EMPTY.test(line)) return null;
+    if (i < firstHeader) {
+      skipped++;
+      return null;
+    }
+    if (line.length > MAX_LINE_LENGTH) return { problem: "tooLong" };
+    return header ? readRow(line, header) : readLine(line);
+  });
+  return { results: firstHeader < 0 ? flagSlippedRows(lines, results) : results, skipped };
+}
+
+/** Reads each line rightly or says why it cannot. Null when the text is over the limit. */
+export function readPaste(text: string): Paste | null {
+  if (text.length > MAX_PASTE_LENGTH) return null;
+  const lines = linesOf(withoutInvisibles(text));
+  const { results, skipped } = readLines(lines);
+  const points: PastedPoint[] = [];
+  const invalidLines: InvalidLine[] = [];
+
+  results.forEach((result, i) => {
+    if (!result) return;
+    if ("problem" in result)
+      invalidLines.push({ lineNo: i + 1, text: lines[i], problem: result.problem, fix: result.fix });
+    else points.push({ lat: result.lat, lon: result.lon, lineNo: i + 1, name: result.name });
+  });
+  const overLimit = points.splice(MAX_BULK_POINTS).length;
+  return { points, invalidLines, overLimit, skipped };
+}
