@@ -1,0 +1,24 @@
+import { atom } from "jotai";
+import { DEFAULT_ADDRESSES } from "@/constants/addresses";
+import { DEFAULT_SETTINGS, type Settings } from "@/data/settings";
+import { saveAtom } from "./saving";
+import { storageAtom } from "./services";
+import { stored } from "./stored";
+
+export const settings = stored(DEFAULT_SETTINGS, (storage) => storage.settings.load());
+
+export const appearanceAtom = atom((get) => get(settings.value).appearance);
+export const overlayOnAtom = atom((get) => get(settings.value).overlayOn);
+export const elevationUrlAtom = atom((get) => get(settings.value).elevationUrl ?? DEFAULT_ADDRESSES.elevation);
+export const overlayUrlAtom = atom((get) => get(settings.value).overlayUrl ?? DEFAULT_ADDRESSES.overlay);
+
+/** The change shows at once. Tells whether it was also saved. */
+export const changeSettingsAtom = atom(null, (get, set, change: Partial<Settings>) => {
+  const formerUrl = get(elevationUrlAtom);
+  set(settings.value, { ...get(settings.value), updatedAt: new Date().toISOString(), ...change });
+  return set(saveAtom, async () => {
+    const storage = get(storageAtom);
+    if (get(elevationUrlAtom) !== formerUrl) await storage.cache.clear();
+    await storage.settings.save(get(settings.value));
+  });
+});
