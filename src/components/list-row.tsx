@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text, TouchableRipple, useTheme } from "react-native-paper";
+import { CORNER, SPACE, TOUCH_TARGET } from "@/constants/layout";
+import { Note } from "./typography";
+
+interface Props {
+  lead: ReactNode;
+  title: string;
+  note?: string;
+  /** A figure at the row's end. */
+  value?: string;
+  onPress: () => void;
+  /** A button of its own beside the row. */
+  trail?: ReactNode;
+  selected?: boolean;
+}
+
+export function ListRow({ lead, title, note, value, onPress, trail, selected }: Props): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.row, { backgroundColor: selected ? colors.tertiaryContainer : colors.surface }]}>
+      <TouchableRipple
+        role="button"
+        aria-label={[title, value, note].filter(Boolean).join(", ")}
+        onPress={() => onPress()}
+        style={styles.touch}
+      >
+        <View style={[styles.content, trail !== undefined && styles.beforeTrail]}>
+          {lead}
+          <View style={styles.texts}>
+            <View style={styles.titles}>
+              <Text variant="titleSmall">{title}</Text>
+              {note !== undefined && <Note>{note}</Note>}
+            </View>
+            {value !== undefined && <Text variant="titleMedium">{value}</Text>}
+          </View>
+        </View>
+      </TouchableRipple>
+      {trail}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", borderRadius: CORNER, overflow: "hidden" },
+  touch: { flex: 1 },
+  content: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.md,
+    minHeight: TOUCH_TARGET + SPACE.xs,
+    paddingVertical: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+  },
+  beforeTrail: { paddingRight: 0 },
+  texts: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACE.sm },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+});

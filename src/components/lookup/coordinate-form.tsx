@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import { SPACE } from "@/constants/layout";
+import type { LookupForm } from "@/hooks/reading/useLookupForm";
+import { t } from "@/i18n";
+import { ActionButton } from "../action-button";
+import { Card } from "../card";
+import { FormField } from "../text-field";
+
+// The decimal pads have no minus sign. These two do.
+const SIGNED_KEYPAD = Platform.select({ ios: "numbers-and-punctuation", android: "numeric" } as const);
+
+export function CoordinateForm({ form }: { form: LookupForm }): ReactNode {
+  return (
+    <Card>
+      <View style={styles.fields}>
+        {(["lat", "lon"] as const).map((axis) => (
+          <FormField
+            key={axis}
+            control={form.control}
+            name={axis}
+            label={t(`lookup.${axis}`)}
+            keyboardType={SIGNED_KEYPAD}
+            autoCorrect={false}
+            returnKeyType="search"
+            onChangeText={(text) => form.change(axis, text)}
+            onSubmitEditing={form.find}
+            boxStyle={styles.field}
+          />
+        ))}
+      </View>
+      <ActionButton tone="main" icon="magnify" label={t("lookup.find")} onPress={form.find} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: "row", gap: SPACE.sm },
+  field: { flex: 1 },
+});
