@@ -8,3 +8,6 @@ export const MAX_TRACK_POINTS = 200_000;
 
 /** Android writes a larger value without complaint, and can then never read it. */
 export const MAX_ROW_BYTES = 2_000_000;
+
+/** What a row has left for a route's encoded track. It holds the most points at up to 1.8 km apart. */
+export const MAX_TRACK_LENGTH = 1_810_000;

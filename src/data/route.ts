@@ -33,11 +33,14 @@ export interface Stretch {
   toM: number;
 }
 
-export interface RouteTotals {
+export interface Sums {
   totalDistanceM: number;
   ascentM: number;
   /** Positive. */
   descentM: number;
+}
+
+export interface RouteTotals extends Sums {
   /** Signed, and null when no segment is long enough to have a grade. */
   steepestGradePct: number | null;
   /** Segment 0 runs from the first waypoint to the second. */
@@ -69,3 +72,34 @@ export interface Profile extends HeightLine {
 
 /** Heights of the ground sampled between waypoints, by point key. Null where the service has no data. */
 export type GroundHeights = Record<string, number | null>;
+
+/** What a route is made of, whether it is saved or still being worked on. */
+export interface RouteContent {
+  id: string;
+  source: RouteSource;
+  createdAt: string;
+  waypoints: Waypoint[];
+  ground: GroundHeights;
+}
+
+/** The open route. */
+export interface Draft extends RouteContent {
+  name: string | null;
+  /** The `updatedAt` of the saved route that this is a copy of, if there is one. */
+  savedAt: string | null;
+  /** It holds work that no saved route has. */
+  unsaved: boolean;
+}
+
+export interface Route extends RouteContent, RouteTotals {
+  name: string;
+  updatedAt: string;
+  waypoints: (Waypoint & { routeId: string; order: number })[];
+}
+
+/** What the list shows of a saved route. It can be made again from the route. */
+export interface RouteCard extends Sums, Pick<Route, "id" | "name" | "createdAt" | "updatedAt"> {
+  missingHeights: number;
+  /** A few evenly spaced heights, for a small profile. */
+  outline: number[];
+}

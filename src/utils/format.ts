@@ -1,6 +1,8 @@
 import { convertDistance } from "geolib";
 import type { Point } from "@/data/geo";
+import type { Sums } from "@/data/route";
 import type { DistanceUnit } from "@/data/settings";
+import { t } from "@/i18n";
 import { pointKey } from "./geo/point-key";
 
 // Figures for the screens, in the app's language. A no-break space keeps each with its unit.
@@ -20,9 +22,30 @@ export const formatHeight = (metres: number): string => `${formatNumber(metres)}
 export const formatRise = (metres: number): string => `${signed(metres, 0)}\u00a0m`;
 export const formatGrade = (percent: number): string => `${signed(percent, 1)}%`;
 
+export const inUnit = (metres: number, unit: DistanceUnit): number => convertDistance(metres, unit);
+
 export function formatDistance(metres: number, unit: DistanceUnit): string {
-  const value = convertDistance(metres, unit);
+  const value = inUnit(metres, unit);
   return `${formatNumber(value, value < 9.995 ? 2 : 1)}\u00a0${unit}`;
+}
+
+export function formatTotals(
+  { totalDistanceM, ascentM, descentM }: Sums,
+  unit: DistanceUnit,
+): Record<"distance" | "ascent" | "descent", string> {
+  return {
+    distance: formatDistance(totalDistanceM, unit),
+    ascent: formatHeight(ascentM),
+    descent: formatHeight(descentM),
+  };
+}
+
+export function formatDuration(hours: number): string {
+  const minutes = Math.round(hours * 60);
+  return t(minutes < 60 ? "analysis.minutes" : "analysis.hours", {
+    hours: formatNumber(Math.floor(minutes / 60)),
+    minutes: minutes % 60,
+  });
 }
 
 /** With a plain hyphen, so that any other app can read it. */

@@ -1,6 +1,6 @@
 import type { Favorite } from "@/data/favorite";
 import { PRESETS } from "@/data/presets";
-import type { ElevationReading, HeightResult, ReadingState, Spot } from "@/data/reading";
+import type { ElevationReading, HeightResult, HeightResults, LookupFailure, ReadingState, Spot } from "@/data/reading";
 import { t } from "@/i18n";
 import { formatHeight, formatRise } from "./format";
 import { findAt } from "./geo/point-key";
@@ -40,17 +40,23 @@ export function describeReading(state: ReadingState): string {
   }
 }
 
+export function describeAccuracy(accuracyM: number): string {
+  return t(accuracyM > APPROXIMATE_FROM_M ? "reading.approximate" : "reading.accuracy", { distance: formatHeight(accuracyM) });
+}
+
 /** The small print under a height. */
 export function readingNotes(reading: ElevationReading, { previous, accuracyM }: Spot): string[] {
   const preset = findAt(PRESETS, reading);
   return [
     reading.isWater && t(reading.elevationM === 0 ? "reading.depthUnknown" : "reading.openWater"),
     accuracyM &&
-      t(accuracyM > APPROXIMATE_FROM_M ? "reading.approximate" : "reading.accuracy", {
-        distance: formatHeight(accuracyM),
-      }),
+      describeAccuracy(accuracyM),
     preset && t("reading.published", { height: formatHeight(preset.publishedM) }),
     t("reading.source", { source: reading.source }),
     previous && t("reading.difference", { rise: formatRise(reading.elevationM - previous.elevationM) }),
   ].filter((note) => typeof note === "string");
+}
+
+export function firstFailure(results: HeightResults | undefined): LookupFailure | null {
+  return [...(results?.values() ?? [])].find((result) => result.status === "failed")?.reason ?? null;
 }

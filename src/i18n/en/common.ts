@@ -19,6 +19,8 @@ export const common = {
   rename: "Rename",
   retry: "Retry",
   save: "Save",
+  selected: "Selected",
+  showMore: "Show more",
   showOnMap: "Show on map",
   undo: "Undo",
   tabs: { Map: "Map", Lookup: "Lookup", Route: "Route", Bulk: "Bulk", Favorites: "Favorites", Settings: "Settings" },

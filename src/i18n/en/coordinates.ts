@@ -10,5 +10,6 @@ export const coordinates = {
   letterO: "O is east in some languages and west in others. Use E or W",
   link: "No coordinates can be read from this link. Open it, and copy them from there",
   columns: "The latitude or longitude column holds no number",
+  overLimit: "This text is longer than the limit of {{limit}} MB",
   tooLong: "This line is too long. Put one point on each line",
 } as const;

@@ -16,8 +16,9 @@ export const reading = {
   isFavorite: "In favorites",
   scale: { floor: "Sea floor", sea: "Sea level", top: "Everest" },
   noData: "No elevation data here",
+  missing: { pending: "Fetching…", failed: "Failed", ok: "No data" },
   failure: {
-    offline: "No connection, and this height is not stored on the phone",
+    offline: "No connection. Heights will be fetched when it returns",
     timeout: "The elevation service took too long to answer",
     busy: "Elevation service busy, try again shortly",
     unreachable: "The elevation service could not be reached",

@@ -20,6 +20,6 @@ export function readField(text: string, axis: Axis): number | Refusal {
 /** The point, when a whole pair has been put into one field. `46,5` is one number there. */
 export function pairInField(text: string): Point | null {
   if (/^\s*\S?\d+,\d+\s*$/.test(withoutInvisibles(text))) return null;
-  const points = readPaste(text)?.points;
-  return points?.length === 1 ? points[0] : null;
+  const paste = readPaste(text);
+  return "points" in paste && paste.points.length === 1 ? paste.points[0] : null;
 }

@@ -1,5 +1,6 @@
 import { MAX_BULK_POINTS, MAX_PASTE_LENGTH } from "@/constants/limits";
 import type { Point } from "@/data/geo";
+import { t } from "@/i18n";
 import { plainText, toNumber, withoutInvisibles } from "./plain-text";
 import { readLine, type LineResult } from "./read-line";
 import { readHeader, readRow, type Header } from "./table";
@@ -71,9 +72,9 @@ function readLines(lines: string[]): { results: (LineResult | null)[]; skipped: 
   return { results: firstHeader < 0 ? flagSlippedRows(lines, results) : results, skipped };
 }
 
-/** Reads each line rightly or says why it cannot. Null when the text is over the limit. */
-export function readPaste(text: string): Paste | null {
-  if (text.length > MAX_PASTE_LENGTH) return null;
+/** Reads each line rightly or says why it cannot. */
+export function readPaste(text: string): Paste | { error: string } {
+  if (text.length > MAX_PASTE_LENGTH) return { error: t("coordinates.overLimit", { limit: MAX_PASTE_LENGTH / 1e6 }) };
   const lines = linesOf(withoutInvisibles(text));
   const { results, skipped } = readLines(lines);
   const points: PastedPoint[] = [];
@@ -87,4 +88,24 @@ export function readPaste(text: string): Paste | null {
   });
   const overLimit = points.splice(MAX_BULK_POINTS).length;
   return { points, invalidLines, overLimit, skipped };
+}
+
+/** The text with some lines replaced, and every line where it was. */
+function rewritten(text: string, replacement: (index: number) => string | undefined): string {
+  return (
+    linesOf(text)
+      .map((line, i) => replacement(i) ?? line)
+      .join("\n") + (/[\r\n]$/.test(text) ? "\n" : "")
+  );
+}
+
+export function withFixes(text: string, lines: InvalidLine[]): string {
+  const fixes = new Map(lines.map(({ lineNo, fix }) => [lineNo - 1, fix]));
+  return rewritten(text, (i) => fixes.get(i));
+}
+
+/** Exchanges latitude and longitude on every line that does not itself say which is which. */
+export function withPairsSwapped(text: string): string {
+  const { results } = readLines(linesOf(withoutInvisibles(text)));
+  return rewritten(text, (i) => results[i]?.swapped);
 }

@@ -1,3 +1,4 @@
+import { computeDestinationPoint, getGreatCircleBearing } from "geolib";
 import type { Point } from "@/data/geo";
 
 export const EARTH_RADIUS_M = 6_371_000;
@@ -16,10 +17,16 @@ export function wrapLongitude(lon: number): number {
   return lon >= -180 && lon <= 180 ? lon : lon - 360 * Math.round(lon / 360);
 }
 
-/** The place a share of the way along the line that the map draws, the short way across the 180th meridian. */
+/** The place a share of the way along the shortest line between two others. */
 export function pointBetween(from: Point, to: Point, share: number): Point {
-  return {
-    lat: from.lat + (to.lat - from.lat) * share,
-    lon: wrapLongitude(from.lon + wrapLongitude(to.lon - from.lon) * share),
-  };
+  if (share <= 0 || share >= 1) return share <= 0 ? from : to;
+  // No bearing leads away from a pole: every way is south, or north.
+  if (Math.abs(from.lat) === 90) return { lat: from.lat + (to.lat - from.lat) * share, lon: to.lon };
+  const { latitude, longitude } = computeDestinationPoint(
+    from,
+    distanceBetween(from, to) * share,
+    getGreatCircleBearing(from, to),
+    EARTH_RADIUS_M,
+  );
+  return { lat: latitude, lon: wrapLongitude(longitude) };
 }

@@ -34,6 +34,8 @@ const RING = {
 
 const MARKER_PAINTS = {
   reading: [RING, dotPaint(MAP_COLORS.marker, 7)],
+  cursor: [dotPaint(MAP_COLORS.selection, 7)],
+  chosen: [RING],
   user: [
     { "circle-color": MAP_COLORS.user, "circle-radius": 22, "circle-opacity": 0.18 },
     dotPaint(MAP_COLORS.user, 6),

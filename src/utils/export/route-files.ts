@@ -1,0 +1,76 @@
+import type { OutgoingFile } from "@/data/files";
+import type { Profile, Waypoint } from "@/data/route";
+import type { DistanceUnit } from "@/data/settings";
+import { t } from "@/i18n";
+import { formatGrade, inUnit } from "../format";
+import { tidyName } from "../names";
+import { plainNumber } from "../plain-number";
+import { hasFigures, waypointDistance } from "../route/measure";
+import { csvText, outgoingFile } from "./files";
+
+export const ROUTE_FORMATS = ["gpx", "csv", "txt"] as const;
+export type RouteFormat = (typeof ROUTE_FORMATS)[number];
+
+interface Exported {
+  name: string;
+  waypoints: Waypoint[];
+  profile: Profile;
+  unit: DistanceUnit;
+}
+
+function rowsOf(waypoints: Waypoint[]): string[][] {
+  return waypoints.map(({ lat, lon, elevationM }, i) => [
+    String(i + 1),
+    plainNumber(lat),
+    plainNumber(lon),
+    elevationM === null ? "" : plainNumber(elevationM),
+  ]);
+}
+
+function csv({ waypoints, profile }: Exported): string {
+  const rows = rowsOf(waypoints).map((row, i) => [...row, plainNumber(waypointDistance(profile, i), 1)]);
+  return csvText([["index", "lat", "lon", "elevation_m", "distance_from_start_m"], ...rows]);
+}
+
+function txt({ name, waypoints, profile, unit }: Exported): string {
+  const { totalDistanceM, ascentM, descentM, steepestGradePct, steepestSegmentIndex: segment } = profile.totals;
+  const summary = [
+    `${t("common.tabs.Route")}: ${name}`,
+    `${t("route.distance")}: ${inUnit(totalDistanceM, unit).toFixed(2)} ${unit}`,
+    hasFigures(profile) &&
+      `${t("route.ascent")}: ${Math.round(ascentM)} m\n${t("route.descent")}: ${Math.round(descentM)} m`,
+    steepestGradePct !== null &&
+      segment !== null &&
+      `${t("route.steepest")}: ${formatGrade(steepestGradePct).replace("−", "-")} (${t("route.segment", { from: segment + 1, to: segment + 2 })})`,
+    profile.missingHeights > 0 && t("route.missing", { count: profile.missingHeights }),
+  ];
+  return [...rowsOf(waypoints).map((row) => row.join(" ").trim()), "", ...summary.filter(Boolean), ""].join("\n");
+}
+
+const nameElement = (name: string): string =>
+  `<name>${tidyName(name).replaceAll("&", "&amp;").replaceAll("<", "&lt;").replaceAll(">", "&gt;")}</name>`;
+
+function gpx({ name, waypoints, profile }: Exported): string {
+  const { lat, lon, elevationM, gap, waypointAt } = profile;
+  const names = new Map(waypoints.map((waypoint, i) => [waypointAt[i], waypoint.name && nameElement(waypoint.name)]));
+  const points = Array.from(lat, (latitude, i) => {
+    // The schema's longitudes stop short of 180, which is the same meridian as -180.
+    const place = `lat="${plainNumber(latitude)}" lon="${plainNumber(lon[i] === 180 ? -180 : lon[i])}"`;
+    const height = Number.isNaN(elevationM[i]) ? "" : `<ele>${plainNumber(elevationM[i])}</ele>`;
+    return `${gap[i] ? "</trkseg>\n<trkseg>\n" : ""}<trkpt ${place}>${height}${names.get(i) ?? ""}</trkpt>`;
+  });
+  return `<?xml version="1.0" encoding="UTF-8"?>
+<gpx version="1.1" creator="Spotheight" xmlns="http://www.topografix.com/GPX/1/1">
+<trk>
+${nameElement(name)}
+<trkseg>
+${points.join("\n")}
+</trkseg>
+</trk>
+</gpx>
+`;
+}
+
+export function routeFile(route: Exported, format: RouteFormat): OutgoingFile {
+  return outgoingFile(route.name, format, { gpx, csv, txt }[format](route));
+}
