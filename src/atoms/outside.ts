@@ -1,4 +1,5 @@
 import { atom } from "jotai";
+import type { OutgoingFile } from "@/data/files";
 import { t } from "@/i18n";
 import { noticeAtom } from "./prompts";
 import { succeeds } from "./saving";
@@ -17,3 +18,17 @@ export const openLinkAtom = atom(null, async (get, set, url?: string) => {
   const opened = await succeeds(() => (url ? links.openUrl(url) : links.openSystemSettings()));
   if (!opened) set(noticeAtom, { message: t("common.linkFailed") });
 });
+
+export const shareAtom = atom(null, async (get, set, file: OutgoingFile) => {
+  if (!(await succeeds(() => get(servicesAtom).shareSheet.share(file))))
+    set(noticeAtom, { message: t("files.shareFailed") });
+});
+
+export const pickFileAtom = atom(null, (get, set) =>
+  get(servicesAtom)
+    .filePicker.pick()
+    .catch(() => {
+      set(noticeAtom, { message: t("files.unreadable") });
+      return null;
+    }),
+);

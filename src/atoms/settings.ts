@@ -8,6 +8,7 @@ import { stored } from "./stored";
 export const settings = stored(DEFAULT_SETTINGS, (storage) => storage.settings.load());
 
 export const appearanceAtom = atom((get) => get(settings.value).appearance);
+export const distanceUnitAtom = atom((get) => get(settings.value).distanceUnit);
 export const overlayOnAtom = atom((get) => get(settings.value).overlayOn);
 export const elevationUrlAtom = atom((get) => get(settings.value).elevationUrl ?? DEFAULT_ADDRESSES.elevation);
 export const overlayUrlAtom = atom((get) => get(settings.value).overlayUrl ?? DEFAULT_ADDRESSES.overlay);

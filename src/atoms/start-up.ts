@@ -5,6 +5,7 @@ import type { Services } from "@/services/types";
 import { favorites } from "./favorites";
 import { noticeAtom } from "./prompts";
 import { restoreMapAtom } from "./readings";
+import { retryHeightsAtom } from "./route/heights";
 import { onlineAtom, servicesAtom } from "./services";
 import { settings } from "./settings";
 
@@ -27,7 +28,9 @@ async function readStorage(store: AppStore): Promise<void> {
 export function startUp(store: AppStore): () => void {
   void readStorage(store);
   return store.get(servicesAtom).network.watch((online) => {
+    const returned = online && !store.get(onlineAtom);
     store.set(onlineAtom, online);
     onlineManager.setOnline(online);
+    if (returned) store.set(retryHeightsAtom);
   });
 }

@@ -10,6 +10,8 @@ const envelope = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown(
 export const UNREADABLE = Symbol("unreadable");
 export type Opened<T> = T | null | typeof UNREADABLE;
 
+export const isReadable = <T>(record: Opened<T>): record is T => record !== null && record !== UNREADABLE;
+
 /** What could be opened, and how many records could not. */
 export interface Contents<T> {
   value: T;
@@ -53,7 +55,7 @@ export async function keysStarting(store: KeyValueStore, prefix: string): Promis
 
 export function collect<T>(records: Opened<T>[]): Contents<T[]> {
   return {
-    value: records.filter((record): record is T => record !== null && record !== UNREADABLE),
+    value: records.filter(isReadable),
     unreadable: records.filter((record) => record === UNREADABLE).length,
   };
 }

@@ -1,10 +1,12 @@
 import { z } from "zod";
-import { MAX_NAME_LENGTH } from "@/constants/limits";
+import { MAX_NAME_LENGTH, MAX_WAYPOINTS } from "@/constants/limits";
 import type { Favorite } from "@/data/favorite";
 import type { LastView } from "@/data/map";
 import { TERRAIN_TYPES } from "@/data/reading";
+import { FETCH_STATUSES, ROUTE_SOURCES, type Draft, type Route, type RouteCard } from "@/data/route";
 import { APPEARANCES, DISTANCE_UNITS, type Settings } from "@/data/settings";
 import { ADDRESS_SCHEMAS } from "@/utils/address";
+import { ENCODED_TRACK } from "@/utils/route/track-codec";
 
 const id = z.string().min(1).max(100);
 const name = z.string().min(1).max(MAX_NAME_LENGTH);
@@ -45,4 +47,56 @@ export const favoriteSchema: z.ZodType<Favorite> = z.object({
   isWater: z.boolean(),
   createdAt: moment,
   updatedAt: moment,
+});
+
+const waypoint = z.object({
+  id,
+  name: name.optional(),
+  ...point,
+  elevationM: z.number().nullable(),
+  fetchStatus: z.enum(FETCH_STATUSES),
+  recorded: z.literal(true).optional(),
+  via: z.string().regex(ENCODED_TRACK).optional(),
+  gap: z.literal(true).optional(),
+});
+
+const content = {
+  id,
+  source: z.enum(ROUTE_SOURCES),
+  createdAt: moment,
+  ground: z.record(z.string(), z.number().nullable()),
+};
+const listed = {
+  id,
+  name,
+  createdAt: moment,
+  updatedAt: moment,
+  totalDistanceM: z.number(),
+  ascentM: z.number(),
+  descentM: z.number(),
+};
+
+export const draftSchema: z.ZodType<Draft> = z.object({
+  ...content,
+  name: name.nullable(),
+  savedAt: moment.nullable(),
+  unsaved: z.boolean(),
+  waypoints: z.array(waypoint).max(MAX_WAYPOINTS),
+});
+
+export const routeSchema: z.ZodType<Route> = z.object({
+  ...content,
+  ...listed,
+  steepestGradePct: z.number().nullable(),
+  steepestSegmentIndex: z.int().nullable(),
+  waypoints: z
+    .array(waypoint.extend({ routeId: id, order: z.int() }))
+    .min(2)
+    .max(MAX_WAYPOINTS),
+});
+
+export const routeCardSchema: z.ZodType<RouteCard> = z.object({
+  ...listed,
+  missingHeights: z.int(),
+  outline: z.array(z.number()),
 });
