@@ -51,7 +51,7 @@ export function paintTile({ kind, z, x, y }: Tile): Uint8ClampedArray<ArrayBuffe
     below = heightsAlong(row + 1);
     const pixelM = (2 * Math.PI * EARTH_RADIUS_M * Math.cos(latitudeAt(row) * RADIANS)) / worldPixels;
     // Slopes are exaggerated as the map zooms out, or whole ranges would look flat.
-    const lighting = (kind === "relief" ? 0.2 : 0.1) / pixelM ** 0.68;
+    const lighting = (kind === "relief" ? 0.26 : 0.13) / pixelM ** 0.68;
 
     for (let column = 0; column < TILE_SIZE; column++) {
       const height = here[column];

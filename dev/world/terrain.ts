@@ -8,14 +8,18 @@ const METRES_PER_DEGREE = 111_000;
 
 /** Sharp crests and broad valleys, 0…1, from 50 km across down to a few hundred metres. */
 function ridges(lat: number, lon: number): number {
-  const bentLat = lat + 0.05 * noise(lat, lon, 1310);
-  const bentLon = lon + 0.06 * noise(lat, lon, 1190);
+  const bentLat = lat + 0.018 * noise(lat, lon, 1310);
+  const bentLon = lon + 0.022 * noise(lat, lon, 1190);
   let sum = 0;
   let carried = 1;
-  for (let octave = 0, cells = 610, weight = 0.48; octave < 8; octave++, cells = cells * 2 + 37, weight *= 0.54) {
+  for (
+    let octave = 0, cells = 610, weight = 0.4;
+    octave < 8;
+    octave++, cells = cells * 2 + 37, weight *= octave < 4 ? 0.72 : 0.46
+  ) {
     const crest = (1 - Math.abs(noise(bentLat, bentLon, cells))) ** 2;
     sum += crest * carried * weight;
-    carried = Math.min(1, 0.25 + crest * carried * 1.1);
+    carried = Math.min(1, 0.4 + crest * carried * 1.1);
   }
   return sum;
 }
@@ -49,7 +53,7 @@ export function sampleHeight(lat: number, lon: number): number {
     if (closeness <= 0) continue;
     const pull =
       pin.shape === "summit"
-        ? closeness ** (2.2 + 0.5 * noise(lat, lon, 9100) + 0.2 * noise(lat, lon, 31_000))
+        ? closeness ** (1.8 + 3 * Math.abs(noise(lat, lon, 5100)) + Math.abs(noise(lat, lon, 13_000)))
         : ease(Math.min(1, closeness * 1.1));
     // A basin on land leaves the sea beside it alone.
     height = mix(height, pin.elevationM, pull * (pin.elevationM < -1000 ? 1 : Math.max(0, Math.min(1, inland * 8))));

@@ -11,6 +11,7 @@ import { PaperProvider } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { lastView } from "@/atoms/readings";
 import { appearanceAtom, settings } from "@/atoms/settings";
+import { BAR } from "@/components/bar-button";
 import { Icon } from "@/components/icon";
 import { LoadGate } from "@/components/load-gate";
 import { NoticeBar } from "@/components/notice-bar";
@@ -20,7 +21,6 @@ import type { StackParams } from "@/data/navigation";
 import type { IconName } from "@/data/prompts";
 import { useStored } from "@/hooks/useStored";
 import { Navigators } from "./navigators";
-import { TAB_BAR_HEIGHT } from "./tab-bar";
 
 const FONTS = { [FONT.regular]: Inter_400Regular, [FONT.strong]: Inter_600SemiBold, ...MaterialCommunityIcons.font };
 
@@ -58,7 +58,7 @@ export function Shell(): ReactNode {
             </NavigationContainer>
           </LoadGate>
           {/* On the map, the foot of the screen belongs to the card's buttons. */}
-          <NoticeBar place={onMap ? { top: insets.top } : { bottom: insets.bottom + TAB_BAR_HEIGHT }} />
+          <NoticeBar place={onMap ? { top: insets.top } : { bottom: insets.bottom + BAR.height }} />
           <Prompts />
         </PaperProvider>
       </View>

@@ -2,10 +2,13 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple, useTheme } from "react-native-paper";
 import { CORNER, SPACE, TOUCH_TARGET } from "@/constants/layout";
+import { t } from "@/i18n";
 import { Note } from "./typography";
 
 interface Props {
   lead: ReactNode;
+  /** What the lead shows, in words. */
+  spokenLead?: string;
   title: string;
   note?: string;
   /** A figure at the row's end. */
@@ -14,15 +17,27 @@ interface Props {
   /** A button of its own beside the row. */
   trail?: ReactNode;
   selected?: boolean;
+  expanded?: boolean;
 }
 
-export function ListRow({ lead, title, note, value, onPress, trail, selected }: Props): ReactNode {
+export function ListRow({
+  lead,
+  spokenLead,
+  title,
+  note,
+  value,
+  onPress,
+  trail,
+  selected,
+  expanded,
+}: Props): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={[styles.row, { backgroundColor: selected ? colors.tertiaryContainer : colors.surface }]}>
       <TouchableRipple
         role="button"
-        aria-label={[title, value, note].filter(Boolean).join(", ")}
+        aria-expanded={expanded}
+        aria-label={[selected && t("common.selected"), spokenLead, title, value, note].filter(Boolean).join(", ")}
         onPress={() => onPress()}
         style={styles.touch}
       >
@@ -38,12 +53,14 @@ export function ListRow({ lead, title, note, value, onPress, trail, selected }: 
         </View>
       </TouchableRipple>
       {trail}
+      {selected && <View style={[styles.edge, { backgroundColor: colors.tertiary }]} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", borderRadius: CORNER, overflow: "hidden" },
+  edge: { position: "absolute", top: 0, bottom: 0, width: SPACE.xs },
   touch: { flex: 1 },
   content: {
     flexDirection: "row",

@@ -7,22 +7,28 @@ import { t } from "@/i18n";
 import { ActionButton } from "./action-button";
 import { Icon } from "./icon";
 import { IconAction } from "./icon-action";
+import { Note } from "./typography";
 
 interface Props {
   message: string;
+  detail?: string;
   action?: Action;
   onDismiss?: () => void;
 }
 
-export function WarningStrip({ message, action, onDismiss }: Props): ReactNode {
+export function WarningStrip({ message, detail, action, onDismiss }: Props): ReactNode {
   const { colors } = useTheme();
+  const ink = { color: colors.onErrorContainer };
   return (
     <View role="alert" style={[styles.strip, { backgroundColor: colors.errorContainer, borderColor: colors.error }]}>
       <Icon name="alert-outline" color={colors.onErrorContainer} />
       <View style={styles.body}>
-        <Text variant="bodyMedium" style={[styles.message, { color: colors.onErrorContainer }]}>
-          {message}
-        </Text>
+        <View style={styles.message}>
+          <Text variant="bodyMedium" style={ink}>
+            {message}
+          </Text>
+          {Boolean(detail) && <Note style={ink}>{detail}</Note>}
+        </View>
         {action && <ActionButton tone="plain" {...action} />}
       </View>
       {onDismiss && (

@@ -31,7 +31,7 @@ export function HomeScreen(): ReactNode {
   const aboveCard = useAnimatedStyle(() => ({ transform: [{ translateY: Math.min(0, cardTop.value - height) }] }));
 
   return (
-    <View style={styles.screen} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}>
+    <View style={styles.screen} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       <Animated.View style={[StyleSheet.absoluteFill, slide]}>
         <AppMap label={t("map.label")} {...map} />
         <Crosshair />

@@ -6,11 +6,10 @@ import { SPACE } from "@/constants/layout";
 import type { Point } from "@/data/geo";
 import type { Spot } from "@/data/reading";
 import { useLookupForm } from "@/hooks/reading/useLookupForm";
-import { useShowOnMap } from "@/hooks/map/useShowOnMap";
 import { t } from "@/i18n";
-import { ActionButton } from "../action-button";
 import { Card } from "../card";
 import { ReadingCard } from "../reading/reading-card";
+import { ShowOnMapButton } from "../reading/show-on-map-button";
 import { Screen, ScrollPage } from "../screen";
 import { CoordinateForm } from "./coordinate-form";
 import { PresetList } from "./preset-list";
@@ -19,7 +18,6 @@ export function LookupScreen(): ReactNode {
   const page = useRef<ScrollView>(null);
   const [spot, setSpot] = useState<Spot | null>(null);
   const newSpot = useSetAtom(newSpotAtom);
-  const showOnMap = useShowOnMap();
 
   function read(point: Point): void {
     Keyboard.dismiss();
@@ -40,12 +38,7 @@ export function LookupScreen(): ReactNode {
         {spot && (
           <Card style={styles.result}>
             <ReadingCard spot={spot}>
-              <ActionButton
-                grow
-                icon="map-outline"
-                label={t("common.showOnMap")}
-                onPress={() => showOnMap(spot.point)}
-              />
+              <ShowOnMapButton point={spot.point} />
             </ReadingCard>
           </Card>
         )}

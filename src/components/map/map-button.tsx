@@ -12,16 +12,15 @@ interface Props extends Action {
   caption?: string;
   /** Makes the button a switch. */
   on?: boolean;
-  strong?: boolean;
   busy?: boolean;
 }
 
 /** A control that floats on a map. */
-export function MapButton({ icon, label, caption, on, strong = on, busy, onPress }: Props): ReactNode {
+export function MapButton({ icon, label, caption, on, busy, onPress }: Props): ReactNode {
   const { colors } = useTheme();
-  const ink = strong ? colors.onPrimary : colors.primary;
+  const ink = on ? colors.onPrimary : colors.primary;
   return (
-    <View style={[styles.shadow, { backgroundColor: strong ? colors.primary : colors.surface }]}>
+    <View style={[styles.shadow, { backgroundColor: on ? colors.primary : colors.surface }]}>
       <TouchableRipple
         role={on === undefined ? "button" : "switch"}
         aria-checked={on}
@@ -34,7 +33,7 @@ export function MapButton({ icon, label, caption, on, strong = on, busy, onPress
         <>
           {busy ? <ActivityIndicator size={ICON.md} color={ink} aria-hidden /> : <Icon name={icon} color={ink} />}
           {caption !== undefined && (
-            <Text variant="labelLarge" maxFontSizeMultiplier={FIXED_BOX_TEXT_SCALE} style={strong && { color: ink }}>
+            <Text variant="labelLarge" maxFontSizeMultiplier={FIXED_BOX_TEXT_SCALE} style={on && { color: ink }}>
               {caption}
             </Text>
           )}

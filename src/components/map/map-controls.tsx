@@ -56,7 +56,7 @@ export function LocationBanner({ locator: { problem, locate, dismiss } }: { loca
   return <WarningStrip message={t(`map.location.${problem}`)} action={action} onDismiss={dismiss} />;
 }
 
-const HAIRS = "M22 3v10M22 31v10M3 22h10M31 22h10M22 22h.01";
+const HAIRS = "M22 3v10M22 31v10M3 22h10M31 22h10";
 
 export function Crosshair(): ReactNode {
   return (

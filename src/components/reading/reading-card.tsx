@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 import { addFavoriteAtom } from "@/atoms/favorites";
 import { copyAtom } from "@/atoms/outside";
+import { addToRouteAtom } from "@/atoms/route/editing";
 import { CORNER, ICON, SPACE, TOUCH_TARGET } from "@/constants/layout";
 import { PRESETS } from "@/data/presets";
 import type { Spot } from "@/data/reading";
@@ -33,6 +34,7 @@ export function ReadingCard({ spot, corner, children }: Props): ReactNode {
   const goTo = useGoTo();
   const copy = useSetAtom(copyAtom);
   const addFavorite = useSetAtom(addFavoriteAtom);
+  const addToRoute = useSetAtom(addToRouteAtom);
   const reading = state.status === "ok" ? state.reading : undefined;
   const name = (favorite ?? findAt(PRESETS, spot.point))?.name;
   const point = formatPoint(spot.point);
@@ -82,6 +84,13 @@ export function ReadingCard({ spot, corner, children }: Props): ReactNode {
             onPress={() => addFavorite(spot.point, name ?? point, reading)}
           />
         )}
+        <ActionButton
+          grow
+          tone="soft"
+          icon="map-marker-plus-outline"
+          label={t("route.add")}
+          onPress={() => addToRoute({ ...spot.point, name }, () => goTo.tab("Route"))}
+        />
         {children}
       </Row>
     </View>

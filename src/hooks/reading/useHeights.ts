@@ -3,6 +3,7 @@ import { useSetAtom } from "jotai";
 import { lookUpAtom } from "@/atoms/lookup";
 import type { Point } from "@/data/geo";
 import type { HeightResults } from "@/data/reading";
+import { firstFailure } from "@/utils/reading";
 
 interface Heights {
   /** Undefined while they are being looked up. */
@@ -11,14 +12,14 @@ interface Heights {
 }
 
 /** Looks points up once for each `askingId`. A new id drops the asking before it, unsent if possible. */
-export function useHeights(askingId: string, points: readonly Point[], known?: HeightResults): Heights {
+export function useHeights(askingId: string | null, points: readonly Point[], known?: HeightResults): Heights {
   const lookUp = useSetAtom(lookUpAtom);
   const { data, isFetching, refetch } = useQuery({
     queryKey: ["heights", askingId],
     queryFn: ({ signal }) => lookUp(points, { signal }),
+    enabled: askingId !== null,
     initialData: known,
-    refetchOnReconnect: ({ state }) =>
-      [...(state.data?.values() ?? [])].some(({ status }) => status === "failed") && "always",
+    refetchOnReconnect: ({ state }) => firstFailure(state.data) !== null && "always",
   });
   return { results: isFetching ? undefined : data, retry: () => void refetch() };
 }

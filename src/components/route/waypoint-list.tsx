@@ -1,0 +1,90 @@
+import { useAtomValue, useSetAtom } from "jotai";
+import { useRef, type ReactNode } from "react";
+import { StyleSheet, View, type FlatList } from "react-native";
+import { Gesture } from "react-native-gesture-handler";
+import ReorderableList from "react-native-reorderable-list";
+import { editAtom } from "@/atoms/route/editing";
+import { isRouteAtom, profileAtom, waypointsAtom } from "@/atoms/route/measured";
+import { distanceUnitAtom } from "@/atoms/settings";
+import { SPACE } from "@/constants/layout";
+import type { Waypoint } from "@/data/route";
+import { useReveal } from "@/hooks/route/useReveal";
+import { t } from "@/i18n";
+import { formatDistance } from "@/utils/format";
+import { outAndBack, reorder, reverse } from "@/utils/route/edits";
+import { waypointDistance } from "@/utils/route/measure";
+import { ActionButton } from "../action-button";
+import { Row } from "../row";
+import { RowGroup } from "../row-group";
+import { PAGE } from "../screen";
+import { ClimbsCard } from "./climbs-card";
+import { RouteStatus } from "./route-status";
+import { SummaryCard } from "./summary-card";
+import { WaypointRow } from "./waypoint-row";
+import { WhereaboutsCard } from "./whereabouts-card";
+
+function WaypointsHeading(): ReactNode {
+  const edit = useSetAtom(editAtom);
+  if (!useAtomValue(isRouteAtom)) return null;
+  return (
+    <>
+      <Row>
+        <ActionButton grow icon="swap-horizontal" label={t("route.waypoints.reverse")} onPress={() => edit(reverse)} />
+        <ActionButton
+          grow
+          icon="arrow-u-left-top"
+          label={t("route.waypoints.outAndBack")}
+          onPress={() => edit(outAndBack)}
+        />
+      </Row>
+      <RowGroup title={t("route.waypoints.title")} aside={t("route.waypoints.hint")} />
+    </>
+  );
+}
+
+/** Everything under the map, as one virtualised list. */
+export function WaypointList(): ReactNode {
+  const waypoints = useAtomValue(waypointsAtom);
+  const profile = useAtomValue(profileAtom);
+  const unit = useAtomValue(distanceUnitAtom);
+  const edit = useSetAtom(editAtom);
+  const list = useRef<FlatList<Waypoint>>(null);
+  const header = useRef<View>(null);
+  const chart = useRef<View>(null);
+  useReveal(list, header, chart);
+
+  return (
+    <ReorderableList
+      ref={list}
+      data={waypoints}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <WaypointRow
+          waypoint={item}
+          number={index + 1}
+          distance={formatDistance(waypointDistance(profile, index), unit)}
+        />
+      )}
+      onReorder={({ from, to }) => edit(reorder(waypoints[from].id, to))}
+      // A sideways drag is left to the rows and the chart.
+      panGesture={Gesture.Pan().activeOffsetY([-8, 8])}
+      initialNumToRender={5}
+      maxToRenderPerBatch={4}
+      windowSize={3}
+      contentContainerStyle={PAGE}
+      ListHeaderComponent={
+        <View ref={header} collapsable={false} style={styles.header}>
+          <RouteStatus />
+          <WhereaboutsCard />
+          <SummaryCard chartRef={chart} />
+          <ClimbsCard />
+          <WaypointsHeading />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACE.md },
+});

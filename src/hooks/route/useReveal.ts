@@ -1,0 +1,39 @@
+import { atom, useStore } from "jotai";
+import { useEffect, type RefObject } from "react";
+import type { FlatList, View } from "react-native";
+import { draft } from "@/atoms/route/draft";
+import { importProgressAtom } from "@/atoms/route/importing";
+import { highlightAtom, userFixAtom } from "@/atoms/route/view";
+import type { Waypoint } from "@/data/route";
+
+const ABOVE_CHART = 24;
+
+const SHOWN_AT_THE_TOP = [
+  atom((get) => get(draft.value).id),
+  atom((get) => get(importProgressAtom) !== null),
+  userFixAtom,
+];
+
+/** Scrolls the route's list to whatever has just changed out of sight. */
+export function useReveal(
+  list: RefObject<FlatList<Waypoint> | null>,
+  header: RefObject<View | null>,
+  chart: RefObject<View | null>,
+): void {
+  const store = useStore();
+  useEffect(() => {
+    function showChart(): void {
+      if (!store.get(highlightAtom) || !header.current) return;
+      chart.current?.measureLayout(header.current, (_left, top) =>
+        list.current?.scrollToOffset({ offset: top - ABOVE_CHART }),
+      );
+    }
+    const stops = [
+      store.sub(highlightAtom, showChart),
+      ...SHOWN_AT_THE_TOP.map((each) =>
+        store.sub(each, () => list.current?.scrollToOffset({ offset: 0, animated: false })),
+      ),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [store, list, header, chart]);
+}

@@ -1,0 +1,81 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useAtom, useAtomValue, useStore } from "jotai";
+import { useEffect, useRef, useState } from "react";
+import { BackHandler, Platform } from "react-native";
+import { lastView } from "@/atoms/readings";
+import { editAtom } from "@/atoms/route/editing";
+import { profileAtom } from "@/atoms/route/measured";
+import { needsFramingAtom, placingAtom, routeMoveAtom, userFixAtom, type Placing } from "@/atoms/route/view";
+import { waypointMenuAtom } from "@/atoms/route/waypoint-actions";
+import type { Point } from "@/data/geo";
+import type { MapViewProps } from "@/data/map";
+import { zoomedBy } from "@/utils/map/camera";
+import { frameRoute } from "@/utils/map/route-camera";
+import { append, insertAfter, move as moveWaypoint } from "@/utils/route/edits";
+import { useLocate, type Locator } from "../map/useLocate";
+
+export interface RouteMapControls {
+  map: Omit<MapViewProps, "scene" | "online" | "label">;
+  placing: Placing | null;
+  setPlacing: (placing: Placing | null) => void;
+  placeAtCrosshair: () => void;
+  zoomBy: (levels: number) => void;
+  showAll: () => void;
+  locator: Locator;
+}
+
+export function useRouteMap(): RouteMapControls {
+  const store = useStore();
+  const [initialView] = useState(() => store.get(lastView.value).view);
+  const view = useRef(initialView);
+  const [move, setMove] = useAtom(routeMoveAtom);
+  const [placing, setPlacing] = useAtom(placingAtom);
+  const needsFraming = useAtomValue(needsFramingAtom);
+  const focused = useIsFocused();
+
+  useEffect(() => {
+    const frame = focused && needsFraming && frameRoute(store.get(profileAtom));
+    if (frame) setMove(frame);
+    if (focused) store.set(needsFramingAtom, false);
+  }, [focused, needsFraming, store, setMove]);
+
+  // A route that has yet to begin starts where the Map tab was left.
+  const followed = useRef(initialView);
+  useEffect(() => {
+    const elsewhere = store.get(lastView.value).view;
+    if (focused && elsewhere !== followed.current && store.get(profileAtom).lat.length === 0)
+      setMove(zoomedBy(elsewhere, 0));
+    followed.current = elsewhere;
+  }, [focused, store, setMove]);
+
+  useEffect(() => {
+    if (!focused || !placing || Platform.OS !== "android") return;
+    return BackHandler.addEventListener("hardwareBackPress", () => {
+      setPlacing(null);
+      return true;
+    }).remove;
+  }, [focused, placing, setPlacing]);
+
+  const locator = useLocate((fix) => {
+    store.set(userFixAtom, fix);
+    setMove(placing ? zoomedBy({ ...view.current, ...fix }, 0) : frameRoute(store.get(profileAtom), { also: fix }));
+  });
+
+  function press(point: Point, markerId?: string): void {
+    if (placing?.kind === "drop") store.set(editAtom, append(point));
+    else if (placing) {
+      store.set(editAtom, (placing.kind === "move" ? moveWaypoint : insertAfter)(placing.id, point));
+      setPlacing(null);
+    } else if (markerId) store.set(waypointMenuAtom, markerId);
+  }
+
+  return {
+    map: { initialView, move, onPress: press, onViewChange: (next) => void (view.current = next) },
+    placing,
+    setPlacing,
+    placeAtCrosshair: () => press(view.current),
+    zoomBy: (levels) => setMove(zoomedBy(view.current, levels)),
+    showAll: () => store.set(needsFramingAtom, true),
+    locator,
+  };
+}
