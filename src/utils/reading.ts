@@ -41,7 +41,9 @@ export function describeReading(state: ReadingState): string {
 }
 
 export function describeAccuracy(accuracyM: number): string {
-  return t(accuracyM > APPROXIMATE_FROM_M ? "reading.approximate" : "reading.accuracy", { distance: formatHeight(accuracyM) });
+  return t(accuracyM > APPROXIMATE_FROM_M ? "reading.approximate" : "reading.accuracy", {
+    distance: formatHeight(accuracyM),
+  });
 }
 
 /** The small print under a height. */
@@ -49,8 +51,7 @@ export function readingNotes(reading: ElevationReading, { previous, accuracyM }:
   const preset = findAt(PRESETS, reading);
   return [
     reading.isWater && t(reading.elevationM === 0 ? "reading.depthUnknown" : "reading.openWater"),
-    accuracyM &&
-      describeAccuracy(accuracyM),
+    accuracyM && describeAccuracy(accuracyM),
     preset && t("reading.published", { height: formatHeight(preset.publishedM) }),
     t("reading.source", { source: reading.source }),
     previous && t("reading.difference", { rise: formatRise(reading.elevationM - previous.elevationM) }),
