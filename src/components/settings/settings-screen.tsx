@@ -11,6 +11,7 @@ import { RowGroup } from "../row-group";
 import { Screen, ScrollPage } from "../screen";
 import { WarningStrip } from "../warning-strip";
 import { AddressRow } from "./address-row";
+import { BackupRows } from "./backup-rows";
 import { DisplayCard } from "./display-card";
 
 export function SettingsScreen(): ReactNode {
@@ -27,6 +28,7 @@ export function SettingsScreen(): ReactNode {
         {cache.damaged && <WarningStrip message={t("storage.unreadable.cache")} />}
         <DisplayCard />
         <RowGroup title={t("settings.data")}>
+          <BackupRows />
           <ListRow
             lead={<Icon name="broom" />}
             title={t("settings.cache.clear")}

@@ -1,5 +1,6 @@
 import { about } from "./about";
 import { analysis } from "./analysis";
+import { backup } from "./backup";
 import { bulk } from "./bulk";
 import { chart } from "./chart";
 import { common } from "./common";
@@ -17,6 +18,7 @@ import { storage } from "./storage";
 export const en = {
   about,
   analysis,
+  backup,
   bulk,
   chart,
   common,

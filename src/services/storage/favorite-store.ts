@@ -1,12 +1,13 @@
 import type { Favorite } from "@/data/favorite";
 import type { KeyValueStore } from "../types";
-import { collect, keysStarting, readRecords, writeRecord, type Contents } from "./records";
+import { collect, keysStarting, readRecords, writeRecord, type Contents, type Opened } from "./records";
 import { favoriteSchema } from "./schemas";
 
 const PREFIX = "favorite:";
 
 export interface FavoriteStore {
   list(): Promise<Contents<Favorite[]>>;
+  read(id: string): Promise<Opened<Favorite>>;
   save(favorite: Favorite): Promise<void>;
   remove(id: string): Promise<void>;
 }
@@ -14,6 +15,7 @@ export interface FavoriteStore {
 export function favoriteStore(store: KeyValueStore): FavoriteStore {
   return {
     list: async () => collect(await readRecords(store, await keysStarting(store, PREFIX), favoriteSchema)),
+    read: async (id) => (await readRecords(store, [PREFIX + id], favoriteSchema))[0],
     save: (favorite) => writeRecord(store, PREFIX + favorite.id, favorite),
     remove: (id) => store.multiRemove([PREFIX + id]),
   };

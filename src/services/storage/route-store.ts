@@ -12,6 +12,7 @@ const CARD = "route-card:";
 export interface RouteStore {
   list(): Promise<Contents<RouteCard[]>>;
   read(id: string): Promise<Opened<Route>>;
+  readAll(): Promise<Contents<Route[]>>;
   save(route: Route): Promise<RouteCard>;
   /** Saves a change to a route, with no other write between reading and writing it. Null if it cannot be read. */
   update(id: string, change: (route: Route) => Route): Promise<RouteCard | null>;
@@ -53,6 +54,7 @@ export function routeStore(store: KeyValueStore): RouteStore {
   return {
     list: () => inTurn(list),
     read: (id) => inTurn(() => read(id)),
+    readAll: () => inTurn(async () => collect(await readRecords(store, await keysStarting(store, ROUTE), routeSchema))),
     save: (route) => inTurn(() => save(route)),
     update: (id, change) =>
       inTurn(async () => {

@@ -1,0 +1,92 @@
+import { atom } from "jotai";
+import { MAX_FILE_BYTES } from "@/constants/limits";
+import { t } from "@/i18n";
+import { createBackup, parseBackup, planRestore, type Backup, type RestorePlan } from "@/services/storage/backup";
+import { outgoingFile } from "@/utils/export/files";
+import { fileText } from "@/utils/file-text";
+import { formatDate } from "@/utils/format";
+import { toDraft } from "@/utils/route/saved-route";
+import { favorites } from "./favorites";
+import { pickFileAtom, shareAtom } from "./outside";
+import { askAtom, noticeAtom } from "./prompts";
+import { draft } from "./route/draft";
+import { replaceDraftAtom } from "./route/editing";
+import { savedRoutes } from "./route/saved";
+import { saveAtom } from "./saving";
+import { storageAtom } from "./services";
+import { changeSettingsAtom, settings } from "./settings";
+
+const showMessageAtom = atom(null, (_get, set, title: string, message: string) => {
+  void set(askAtom, { title, message, answers: [] });
+});
+
+export const exportBackupAtom = atom(null, async (get, set) => {
+  const title = t("backup.export.title");
+  const backup = await createBackup(get(storageAtom), get(settings.value)).catch(() => null);
+  if (!backup) return set(showMessageAtom, title, t("storage.readFailed"));
+
+  // A file over MAX_FILE_BYTES would be rejected on restore.
+  const text = JSON.stringify(backup.value);
+  if (new TextEncoder().encode(text).length > MAX_FILE_BYTES)
+    return set(showMessageAtom, title, t("backup.export.tooLarge", { limit: MAX_FILE_BYTES / 1e6 }));
+
+  if (backup.unreadable > 0) {
+    const answer = await set(askAtom, {
+      title,
+      message: t("backup.export.incomplete", { count: backup.unreadable }),
+      answers: [{ id: "export", label: t("backup.export.confirm"), tone: "main" }],
+    });
+    if (answer === null) return;
+  }
+  const fileName = t("backup.export.fileName", { date: formatDate(backup.value.createdAt) });
+  await set(shareAtom, outgoingFile(fileName, "json", text));
+});
+
+const hasChanges = (plan: RestorePlan): boolean =>
+  plan.favorites.length > 0 || plan.routes.length > 0 || plan.preferences !== null;
+
+function describeRestore(backup: Backup, plan: RestorePlan): string {
+  const formatCounts = (records: Pick<Backup, "favorites" | "routes">): Record<"favorites" | "routes", string> => ({
+    favorites: t("backup.favorites", { count: records.favorites.length }),
+    routes: t("backup.routes", { count: records.routes.length }),
+  });
+  const contents = t("backup.restore.contents", { date: formatDate(backup.createdAt), ...formatCounts(backup) });
+  if (!hasChanges(plan)) return `${contents}\n\n${t("backup.restore.upToDate")}`;
+  const changes = t("backup.restore.changes", formatCounts(plan));
+  const preferences = t(plan.preferences ? "backup.restore.preferencesReplaced" : "backup.restore.preferencesKept");
+  return `${contents}\n\n${changes} ${preferences}\n\n${t("backup.restore.guarantee")}`;
+}
+
+const applyRestorePlanAtom = atom(null, async (get, set, plan: RestorePlan) => {
+  const storage = get(storageAtom);
+  const recordsSaved = await set(saveAtom, async () => {
+    for (const favorite of plan.favorites) await storage.favorites.save(favorite);
+    for (const route of plan.routes) await storage.routes.save(route);
+  });
+  await Promise.all([set(favorites.reload), set(savedRoutes.reload), set(draft.load)]);
+  if (!recordsSaved) return false;
+
+  const { id, unsaved } = get(draft.value);
+  const openRoute = plan.routes.find((route) => route.id === id);
+  if (openRoute && !unsaved) await set(replaceDraftAtom, toDraft(openRoute));
+  return plan.preferences === null || set(changeSettingsAtom, plan.preferences);
+});
+
+export const restoreBackupAtom = atom(null, async (get, set) => {
+  const file = await set(pickFileAtom);
+  if (!file) return;
+  const text = await fileText(file);
+  if (typeof text !== "string") return set(showMessageAtom, file.name, text.error);
+  const backup = parseBackup(text);
+  if (typeof backup === "string") return set(showMessageAtom, file.name, t(`backup.errors.${backup}`));
+
+  const plan = await planRestore(backup, get(storageAtom), get(settings.value));
+  const answer = await set(askAtom, {
+    title: t(hasChanges(plan) ? "backup.restore.question" : "backup.restore.nothing"),
+    message: describeRestore(backup, plan),
+    answers: hasChanges(plan) ? [{ id: "restore", label: t("backup.restore.confirm"), tone: "main" }] : [],
+  });
+  if (answer === null) return;
+  const isComplete = await set(applyRestorePlanAtom, plan);
+  set(noticeAtom, { message: t(isComplete ? "backup.restore.done" : "backup.restore.partial") });
+});
