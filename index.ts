@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { registerRootComponent } from "expo";
+import * as SplashScreen from "expo-splash-screen";
 import { createElement } from "react";
 import { openTopoData } from "@/api/open-topo-data";
 import { App } from "@/app/app";
@@ -23,5 +24,6 @@ const services: Services = {
   store: AsyncStorage,
 };
 
+void SplashScreen.preventAutoHideAsync();
 setUpMaps();
 registerRootComponent(() => createElement(App, { services }));

@@ -3,6 +3,7 @@ import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useAtomValue } from "jotai";
 import { useState, type ComponentProps, type ReactNode } from "react";
@@ -44,7 +45,7 @@ export function Shell(): ReactNode {
   return (
     // Everything, dialogs included, shrinks to the room above the keyboard.
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: theme.colors.background }]}>
-      <View style={styles.fill}>
+      <View style={styles.fill} onLayout={() => SplashScreen.hide()}>
         <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
           <StatusBar style={theme.dark && !onMap ? "light" : "dark"} />
           <LoadGate loading={loading}>
