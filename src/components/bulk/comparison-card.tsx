@@ -18,7 +18,7 @@ import { WarningStrip } from "../warning-strip";
 
 function ChosenPointAction({ points }: { points: ComparedPoint[] }): ReactNode {
   const chosen = useAtomValue(chosenPointAtom);
-  return chosen !== null && <ShowOnMapButton point={points[chosen]} />;
+  return <ShowOnMapButton point={chosen === null ? null : points[chosen]} />;
 }
 
 interface Props {

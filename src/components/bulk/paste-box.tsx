@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { bulkAtom, fetchAtom, parseAtom, pasteAtom, typeAtom } from "@/atoms/bulk";
+import { SPACE } from "@/constants/layout";
 import { t } from "@/i18n";
 import { ActionButton } from "../action-button";
 import { Card } from "../card";
@@ -34,6 +35,7 @@ export function PasteBox(): ReactNode {
         autoCorrect={false}
         spellCheck={false}
         style={styles.box}
+        contentStyle={styles.content}
       />
       <Row>
         <ActionButton grow icon="content-paste" label={t("bulk.paste")} onPress={closingKeyboard(paste)} />
@@ -68,4 +70,5 @@ export function PasteExamples(): ReactNode {
 
 const styles = StyleSheet.create({
   box: { height: 140 },
+  content: { paddingTop: SPACE.sm, paddingBottom: SPACE.sm },
 });

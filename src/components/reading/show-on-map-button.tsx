@@ -4,7 +4,16 @@ import { useShowOnMap } from "@/hooks/map/useShowOnMap";
 import { t } from "@/i18n";
 import { ActionButton } from "../action-button";
 
-export function ShowOnMapButton({ point }: { point: Point }): ReactNode {
+/** Disabled while `point` is null. */
+export function ShowOnMapButton({ point }: { point: Point | null }): ReactNode {
   const showOnMap = useShowOnMap();
-  return <ActionButton grow icon="map-outline" label={t("common.showOnMap")} onPress={() => showOnMap(point)} />;
+  return (
+    <ActionButton
+      grow
+      icon="map-outline"
+      label={t("common.showOnMap")}
+      disabled={point === null}
+      onPress={() => point && showOnMap(point)}
+    />
+  );
 }

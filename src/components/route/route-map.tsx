@@ -59,7 +59,7 @@ function RouteOnMap(props: RouteMapControls["map"]): ReactNode {
 
 export function RouteMap(): ReactNode {
   const { colors } = useTheme();
-  const { map, placing, setPlacing, placeAtCrosshair, zoomBy, showAll, locator } = useRouteMap();
+  const { map, placing, stopPlacing, placeAtCrosshair, zoomBy, showAll, locator } = useRouteMap();
 
   return (
     <>
@@ -98,7 +98,7 @@ export function RouteMap(): ReactNode {
           <ActionButton
             tone="main"
             label={t(placing.kind === "drop" ? "route.placing.done" : "common.cancel")}
-            onPress={() => setPlacing(null)}
+            onPress={stopPlacing}
           />
         </View>
       )}

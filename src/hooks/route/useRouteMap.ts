@@ -1,11 +1,18 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useAtom, useAtomValue, useStore } from "jotai";
+import { useAtom, useAtomValue, useSetAtom, useStore } from "jotai";
 import { useEffect, useRef, useState } from "react";
 import { BackHandler, Platform } from "react-native";
 import { lastView } from "@/atoms/readings";
 import { editAtom } from "@/atoms/route/editing";
 import { profileAtom } from "@/atoms/route/measured";
-import { needsFramingAtom, placingAtom, routeMoveAtom, userFixAtom, type Placing } from "@/atoms/route/view";
+import {
+  needsFramingAtom,
+  placingAtom,
+  routeMoveAtom,
+  stopPlacingAtom,
+  userFixAtom,
+  type Placing,
+} from "@/atoms/route/view";
 import { waypointMenuAtom } from "@/atoms/route/waypoint-actions";
 import type { Point } from "@/data/geo";
 import type { MapViewProps } from "@/data/map";
@@ -17,7 +24,7 @@ import { useLocate, type Locator } from "../map/useLocate";
 export interface RouteMapControls {
   map: Omit<MapViewProps, "scene" | "online" | "label">;
   placing: Placing | null;
-  setPlacing: (placing: Placing | null) => void;
+  stopPlacing: () => void;
   placeAtCrosshair: () => void;
   zoomBy: (levels: number) => void;
   showAll: () => void;
@@ -29,7 +36,8 @@ export function useRouteMap(): RouteMapControls {
   const [initialView] = useState(() => store.get(lastView.value).view);
   const view = useRef(initialView);
   const [move, setMove] = useAtom(routeMoveAtom);
-  const [placing, setPlacing] = useAtom(placingAtom);
+  const placing = useAtomValue(placingAtom);
+  const stopPlacing = useSetAtom(stopPlacingAtom);
   const needsFraming = useAtomValue(needsFramingAtom);
   const focused = useIsFocused();
 
@@ -51,10 +59,10 @@ export function useRouteMap(): RouteMapControls {
   useEffect(() => {
     if (!focused || !placing || Platform.OS !== "android") return;
     return BackHandler.addEventListener("hardwareBackPress", () => {
-      setPlacing(null);
+      stopPlacing();
       return true;
     }).remove;
-  }, [focused, placing, setPlacing]);
+  }, [focused, placing, stopPlacing]);
 
   const locator = useLocate((fix) => {
     store.set(userFixAtom, fix);
@@ -65,14 +73,14 @@ export function useRouteMap(): RouteMapControls {
     if (placing?.kind === "drop") store.set(editAtom, append(point));
     else if (placing) {
       store.set(editAtom, (placing.kind === "move" ? moveWaypoint : insertAfter)(placing.id, point));
-      setPlacing(null);
+      stopPlacing();
     } else if (markerId) store.set(waypointMenuAtom, markerId);
   }
 
   return {
     map: { initialView, move, onPress: press, onViewChange: (next) => void (view.current = next) },
     placing,
-    setPlacing,
+    stopPlacing,
     placeAtCrosshair: () => press(view.current),
     zoomBy: (levels) => setMove(zoomedBy(view.current, levels)),
     showAll: () => store.set(needsFramingAtom, true),
