@@ -1,31 +1,27 @@
 import type { IncomingMessage, ServerResponse } from "node:http";
 import { text } from "node:stream/consumers";
+import { create } from "axios";
 
-const PREFIX = "/relay/";
+const PATH_PREFIX = "/relay/";
+const JSON_HEADERS = { "content-type": "application/json" };
+const http = create({ headers: JSON_HEADERS, responseType: "text", maxRedirects: 0, validateStatus: null });
 
-type Handler = (request: IncomingMessage, response: ServerResponse, next: () => void) => Promise<void>;
+type Middleware = (request: IncomingMessage, response: ServerResponse, next: () => void) => Promise<void>;
 
-/** Passes the browser's elevation calls on to the endpoint, or to some of its datasets, and to nowhere else. */
-export function relayTo(endpoint: string): Handler {
+/** Proxies POST requests to `endpoint`, or to a suffix of its dataset list. Any other target gets status 403. */
+export function createRelay(endpoint: string): Middleware {
   const { protocol, host, pathname, search } = new URL(endpoint);
-  const folder = pathname.slice(0, pathname.lastIndexOf("/") + 1);
-  const datasets = pathname.slice(folder.length).split(",");
-  const allowed = datasets.map((_, i) => host + folder + datasets.slice(i).join(",") + search);
+  const basePath = pathname.slice(0, pathname.lastIndexOf("/") + 1);
+  const datasets = pathname.slice(basePath.length).split(",");
+  const allowedTargets = datasets.map((_, index) => host + basePath + datasets.slice(index).join(",") + search);
 
   return async (request, response, next) => {
-    if (!request.url?.startsWith(PREFIX)) return next();
-    const target = allowed.find((address) => PREFIX + address === request.url);
+    if (!request.url?.startsWith(PATH_PREFIX)) return next();
+    const target = allowedTargets.find((allowedTarget) => PATH_PREFIX + allowedTarget === request.url);
     if (request.method !== "POST" || !target) return void response.writeHead(403).end();
     try {
-      const headers = { "content-type": "application/json" };
-      const reply = await fetch(`${protocol}//${target}`, {
-        method: "POST",
-        headers,
-        body: await text(request),
-        redirect: "error",
-      });
-      const body = await reply.text();
-      response.writeHead(reply.status, headers).end(body);
+      const { status, data } = await http.post<string>(`${protocol}//${target}`, await text(request));
+      response.writeHead(status, JSON_HEADERS).end(data);
     } catch {
       response.writeHead(502).end();
     }

@@ -1,0 +1,54 @@
+const ANDROID_ROW_LIMIT_BYTES = 2 * 1024 * 1024;
+
+/** An in-memory KeyValueStore. As on Android, a row over 2 MB can be written but not read. */
+export class MemoryStore {
+  /** `setItem` rejects when the total size would exceed this. */
+  capacityBytes = Infinity;
+  /** Every write from this 0-based index on rejects, as if the process had been killed. */
+  crashAtWriteIndex = Infinity;
+  writeCount = 0;
+  readKeys = [];
+
+  constructor(rows = {}) {
+    this.rows = { ...rows };
+  }
+
+  getSizeBytes(rows = this.rows) {
+    return Object.values(rows).reduce((total, value) => total + Buffer.byteLength(value), 0);
+  }
+
+  countWrite() {
+    if (this.writeCount++ >= this.crashAtWriteIndex) throw new Error(`Crashed at write ${this.crashAtWriteIndex}`);
+  }
+
+  async getItem(key) {
+    this.readKeys.push(key);
+    const value = this.rows[key] ?? null;
+    if (value !== null && Buffer.byteLength(value) > ANDROID_ROW_LIMIT_BYTES)
+      throw new Error(`Row ${key} is too big to fit into CursorWindow`);
+    return value;
+  }
+
+  multiGet(keys) {
+    return Promise.all(keys.map(async (key) => [key, await this.getItem(key)]));
+  }
+
+  async getAllKeys() {
+    return Object.keys(this.rows);
+  }
+
+  async setItem(key, value) {
+    this.countWrite();
+    if (this.capacityBytes < Infinity && this.getSizeBytes({ ...this.rows, [key]: value }) > this.capacityBytes)
+      throw new Error("database or disk is full");
+    this.rows[key] = value;
+  }
+
+  /** Removes keys one at a time, because the call is not atomic on iOS. */
+  async multiRemove(keys) {
+    for (const key of keys) {
+      this.countWrite();
+      delete this.rows[key];
+    }
+  }
+}
