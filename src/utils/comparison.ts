@@ -1,7 +1,7 @@
 import type { OutgoingFile } from "@/data/files";
 import type { HeightResults, TerrainType } from "@/data/reading";
 import { t } from "@/i18n";
-import { linesOf, type PastedPoint } from "./coordinates/read-paste";
+import { splitRows, type PastedPoint } from "./coordinates/read-paste";
 import { csvText, outgoingFile } from "./export/files";
 import { pointKey } from "./geo/point-key";
 import { terrainAt } from "./geo/terrain";
@@ -48,7 +48,7 @@ export function inOrder(points: ComparedPoint[], order: Order): ComparedPoint[] 
 
 /** One line for each pasted line, blank where there is no height, so that the column lines up beside its source. */
 export function heightColumn(text: string, points: ComparedPoint[]): string {
-  const column = linesOf(text).map(() => "");
+  const column = splitRows(text).map(() => "");
   for (const { lineNo, elevationM } of points) column[lineNo - 1] = String(elevationM ?? "");
   return column.join("\n");
 }

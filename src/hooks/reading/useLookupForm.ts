@@ -3,7 +3,7 @@ import { useForm, type Control } from "react-hook-form";
 import { z } from "zod";
 import type { Point } from "@/data/geo";
 import { t } from "@/i18n";
-import { pairInField, readField } from "@/utils/coordinates/read-field";
+import { parsePairInField, readField } from "@/utils/coordinates/read-field";
 import type { Axis } from "@/utils/coordinates/types";
 import { plainNumber } from "@/utils/plain-number";
 
@@ -43,15 +43,14 @@ export function useLookupForm(onFind: (point: Point) => void, onInvalid: () => v
   function change(axis: Axis, text: string): void {
     // A pair that is being typed is not whole yet, so only a pasted one is split at once.
     const pasted = Math.abs(text.length - getValues(axis).length) !== 1;
-    const pair = pasted && pairInField(text);
+    const pair = pasted && parsePairInField(text);
     if (pair) fill(pair);
     else put(axis, text);
   }
 
   function find(): void {
-    const filled = Object.values(getValues()).filter((text) => text.trim() !== "");
-    const pair = filled.length === 1 && pairInField(filled[0]);
-    if (pair) fill(pair);
+    const pairs = Object.values(getValues()).flatMap((text) => parsePairInField(text) ?? []);
+    if (pairs.length === 1) fill(pairs[0]);
     void handleSubmit((point) => onFind(point), onInvalid)();
   }
 

@@ -19,7 +19,7 @@ const LETTERS_FIRST = pattern(String.raw`(${LETTER})[\s:]{0,2}(${ANGLE})${BETWEE
 const NO_LETTERS = pattern(`(${FULLY_MARKED})${BETWEEN}(${FULLY_MARKED})`);
 
 const ONE_DECIMAL = new RegExp(`^${decimal(".,")}$`);
-const ONE_ANGLE = new RegExp(`^(?:(${LETTER}) ?(${ANGLE})|(${ANGLE}) ?(${LETTER})|(${FULLY_MARKED}))$`, "i");
+const ONE_ANGLE = new RegExp(`^(?:(${LETTER}) ?(${ANGLE})|(${ANGLE}) ?(${LETTER})|([+-]?(?:${MARKED})))$`, "i");
 
 const partsOf = (angle: string): number[] => (angle.match(/\d+(?:[.,]\d+)?/g) ?? []).map(toNumber);
 const axisOf = (letter: string): Axis => (/^[ns]/i.test(letter) ? "lat" : "lon");

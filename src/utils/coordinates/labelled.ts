@@ -12,7 +12,7 @@ const VALUE = String.raw`(${decimal(".,")})°?(?![\w.°']|,\d| ?\d+ ?')`;
 const LAT_VALUE = new RegExp(LAT + IS + VALUE, "i");
 const LON_VALUE = new RegExp(LON + IS + VALUE, "i");
 const LON_THEN_LAT = new RegExp(
-  String.raw`(?:\bpoint ?z?m? ?\(\s*(?=[^,]*\))|"coordinates"\s*:\s*\[\s*|<coordinates>\s*|${LON}[\s,/-]{0,3}lat(?:itude)?${IS})${DOTTED}[\s,]+${DOTTED}`,
+  String.raw`(?:\b(?:multi)?point ?z?m? ?\(+\s*(?=[^,]*\))|"coordinates"\s*:\s*\[\s*|<coordinates>\s*|${LON}[\s,/-]{0,3}lat(?:itude)?${IS})${DOTTED}[\s,]+${DOTTED}`,
   "i",
 );
 
@@ -26,12 +26,19 @@ export const labelledValues: Form = ({ plain }) => {
   return { lat: toNumber(lat[1]), lon: toNumber(lon[1]), ...span };
 };
 
+const MULTIPLE_VERTICES =
+  /\b(?:multipoint|(?:multi)?(?:linestring|polygon)) ?z?m? ?\(+[-\d. )]+,|"coordinates"\s*:\s*\[\s*\[/i;
+
 /** `POINT(8.25 46.5)`, GeoJSON, KML and `lon/lat: 8.25, 46.5`. */
 export const longitudeFirst: Form = ({ plain }) => {
+  if (MULTIPLE_VERTICES.test(plain)) return { problem: "multiplePoints", start: 0, end: plain.length };
   const match = LON_THEN_LAT.exec(plain);
   if (!match) return null;
-  const span = { start: /^\s*[<{]/.test(plain) ? 0 : match.index, end: plain.length };
+  const cellEnd = plain.indexOf("\t", spanOf(match).end);
+  const span = { start: /^\s*[<{]/.test(plain) ? 0 : match.index, end: cellEnd < 0 ? plain.length : cellEnd };
   if (/^[+-]?\d+,\d+$/.test(match[0].slice(-(match[1].length + match[2].length + 1))))
     return { problem: "unclear", ...span };
+  if (/^(?:,[-\d.]+)? +[-\d.]+,[-\d.]+/.test(plain.slice(spanOf(match).end)))
+    return { problem: "multiplePoints", ...span };
   return { lat: toNumber(match[2]), lon: toNumber(match[1]), ...span };
 };

@@ -15,7 +15,7 @@ const PLACES: [host: RegExp, places: string[]][] = [
       `^.*!3d${N}!4d${N}`,
       `[?&](?:q|query|destination|daddr)=(?:loc:)?${PAIR}`,
       `/(?:place|search)/${PAIR}`,
-      `/@${PAIR}`,
+      `^(?!.*/dir/).*/@${PAIR}`,
       `[?&](?:ll|center)=${PAIR}`,
     ],
   ],

@@ -48,6 +48,24 @@ function pairOf({ text, plain, hint }: Line, [first, second]: Neighbours): Findi
   return { lat: toNumber(lat.text), lon: toNumber(lon.text), swapped: rewritten(second.text, first.text), ...span };
 }
 
+const countDecimals = ({ text }: Token): number => /[.,](\d+)/.exec(text)?.[1].length ?? 0;
+
+/** True if the first token of `pair` may be an id or a chainage: `nextPair` overlaps it and is much more precise. */
+function startsWithId(pair: Neighbours, nextPair: Neighbours): boolean {
+  if (nextPair[0] !== pair[1] || Math.abs(toNumber(pair[1].text)) > 90) return false;
+  return nextPair.every(
+    (token) => couldBeDegrees(token) && countDecimals(token) >= Math.max(4, countDecimals(pair[0]) + 2),
+  );
+}
+
+/** True if `other` is a separate, different pair within one degree of `pair`. */
+function isSecondPoint(pair: Neighbours, other: Neighbours): boolean {
+  const differences = pair.map((token, index) => Math.abs(toNumber(token.text) - toNumber(other[index].text)));
+  return (
+    other[0] !== pair[1] && differences.some((degrees) => degrees > 0) && differences.every((degrees) => degrees < 1)
+  );
+}
+
 /** Two plain numbers side by side, perhaps among an id, a name and further columns. */
 export const plainNumbers: Form = (line) => {
   const { text, plain, hint } = line;
@@ -60,8 +78,12 @@ export const plainNumbers: Form = (line) => {
 
   const decimals = neighbours.filter((pair) => pair.every(hasDecimals));
   // Under a header the pair need not come first, so a line that does not fit its columns must leave no choice.
-  const hasRival = hint && decimals.slice(1).some((pair) => pair.every(couldBeDegrees));
-  if (decimals.length > 0 && !hasRival) return pairOf(line, decimals[0]);
+  const isAmbiguous = hint
+    ? decimals.slice(1).some((pair) => pair.every(couldBeDegrees))
+    : decimals.length > 1 && startsWithId(decimals[0], decimals[1]);
+  if (decimals.some((pair) => isSecondPoint(decimals[0], pair)))
+    return { problem: "multiplePoints", start: decimals[0][0].start, end: plain.length };
+  if (decimals.length > 0 && !isAmbiguous) return pairOf(line, decimals[0]);
   if (numbers.length === 2 && standsAlone(plain, neighbours[0])) return pairOf(line, neighbours[0]);
 
   // Placed at the line's end, so that any other form's finding goes first.

@@ -7,7 +7,7 @@ import { plainNumbers, wholeDegrees } from "./numbers";
 import { plainText } from "./plain-text";
 import type { Finding, Form, HeaderHint, Pair, Problem, Refusal } from "./types";
 
-/** Every way of writing a point that the app reads. The one that starts first on a line wins, then the first here. */
+/** Every way of writing a point that the app reads. The first match on a line wins, unless a later one has degree signs. */
 const FORMS: Form[] = [
   link,
   longitudeFirst,
@@ -49,20 +49,28 @@ function cellsOf(text: string): string[] {
 /** The first words beside the pair or, failing those, an id before it. */
 function nameBeside(before: string, after: string): string | undefined {
   const leading = cellsOf(before);
-  return [...leading, ...cellsOf(after)].find((cell) => !/^[-+\d. ]+(?:m|ft)?$/.test(cell)) ?? leading[0];
+  return [...leading, ...cellsOf(after)].find((cell) => !/^[-+\d. ]+(?:m|ft)?$|\d°/.test(cell)) ?? leading[0];
 }
 
 const isRival = (a: Finding, b: Finding): boolean =>
   "lat" in a && "lat" in b && (a.lat !== b.lat || a.lon !== b.lon) && b.start < a.end && b.end > a.end;
 
+/** Bare numbers can be anything, such as `8,611` meters, so a separate pair with degree signs takes precedence. */
+function selectFinding(findings: Finding[], plain: string): Finding | undefined {
+  const [first, ...others] = [...findings].sort((a, b) => a.start - b.start);
+  const getText = ({ start, end }: Finding): string => plain.slice(start, end);
+  if (!first || /[a-z°]/i.test(getText(first))) return first;
+  return others.find((other) => other.start >= first.end && /°.*[NSEW]/.test(getText(other))) ?? first;
+}
+
 /** Reads a line that no header explains. */
 export function readLine(text: string, hint?: HeaderHint): LineResult {
   const plain = plainText(text);
   const findings = /\d/.test(plain) ? FORMS.flatMap((form) => form({ text, plain, hint }) ?? []) : [];
-  const [found, ...others] = findings.sort((a, b) => a.start - b.start);
+  const found = selectFinding(findings, plain);
   if (!found) return { problem: "noPair" };
   if ("problem" in found) return { problem: found.problem, fix: found.fix };
-  if (others.some((other) => isRival(found, other))) return { problem: "unclear" };
+  if (findings.some((other) => isRival(found, other))) return { problem: "unclear" };
 
   // Quotes that belong to the pair's own cells would throw the rest out of step.
   const before = text.slice(0, found.start).replace(/(^|[\s,;|])"$/, "$1");
@@ -70,7 +78,7 @@ export function readLine(text: string, hint?: HeaderHint): LineResult {
   // A stray "S", "W" or minus sign may be meant to put the point in the other hemisphere.
   if ([before, after].some((rest) => ONLY_COMPASS_WORDS.test(rest) && SOUTH_OR_WEST.test(rest)))
     return { problem: "compass" };
-  if (/^ ?[SWO](?:[,;\t]| \d)/.test(after)) return { problem: "compass" };
+  if (/^ ?[SWO][\s,;]/.test(after)) return { problem: "compass" };
   if (before.trimEnd().endsWith("−")) return { problem: "unclear" };
 
   const name = tidyName(found.name ?? "") || nameBeside(before, after);

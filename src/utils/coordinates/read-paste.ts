@@ -3,12 +3,18 @@ import type { Point } from "@/data/geo";
 import { t } from "@/i18n";
 import { plainText, toNumber, withoutInvisibles } from "./plain-text";
 import { readLine, type LineResult } from "./read-line";
-import { readHeader, readRow, type Header } from "./table";
-import type { Refusal } from "./types";
+import { parseHeader, type Header } from "./table-header";
+import { parseRow } from "./table-row";
+import type { HeaderHint, Refusal } from "./types";
 
 const MAX_LINE_LENGTH = 2000;
 // Blank, a row of empty cells, or the rule under a table's headings.
 const EMPTY = /^[\s,;|"]*$|^[\s|:+=-]{3,}$/;
+
+/** In KML and GeoJSON, the pairs on the lines after this have the longitude first. */
+const LON_FIRST_BLOCK_START = /<coordinates>|"coordinates"/;
+/** The lookahead excludes a lone quote, which is a ditto mark. */
+const QUOTED_CELL = /(?<=^|[\t;,])"(?![\r\n;,])(?:[^"\t]|""){1,2000}"(?=$|[\t;,])/gm;
 
 export interface PastedPoint extends Point {
   lineNo: number;
@@ -27,10 +33,19 @@ export interface Paste {
   overLimit: number;
   /** How many lines with text on them stood above the header. */
   skipped: number;
+  /** At least one line does not state which value is the latitude. */
+  isSwappable: boolean;
+  /** Some lines are valid only when swapped, and every accepted point would still be valid. */
+  isProbablyLonFirst: boolean;
 }
 
-/** A copied range of cells ends with a line break, which starts no further line. */
-export const linesOf = (text: string): string[] => text.replace(/(?:\r\n|\r|\n)$/, "").split(/\r\n|[\r\n\u2028\u2029]/);
+/** Splits `text` into spreadsheet rows. A trailing line break, or one inside a quoted cell, starts no new row. */
+export function splitRows(text: string): string[] {
+  return text
+    .replace(QUOTED_CELL, (cell) => cell.replace(/[\r\n]+/g, " "))
+    .replace(/(?:\r\n|\r|\n)$/, "")
+    .split(/\r\n|[\r\n\u2028\u2029]/);
+}
 
 /**
  * In a table without a header, a row whose latitude is missing or whole would give its longitude and its height as
@@ -54,9 +69,10 @@ function flagSlippedRows(lines: string[], results: (LineResult | null)[]): (Line
 
 /** A result for each line, or null for one that is empty, a header, or above the first header. */
 function readLines(lines: string[]): { results: (LineResult | null)[]; skipped: number } {
-  const headers = lines.map((line) => (line.length > MAX_LINE_LENGTH ? null : readHeader(line)));
+  const headers = lines.map((line) => (line.length > MAX_LINE_LENGTH ? null : parseHeader(line)));
   const firstHeader = headers.findIndex(Boolean);
   let header: Header | null = null;
+  let hint: HeaderHint | undefined;
   let skipped = 0;
 
   const results = lines.map((line, i): LineResult | null => {
@@ -67,7 +83,8 @@ function readLines(lines: string[]): { results: (LineResult | null)[]; skipped: 
       return null;
     }
     if (line.length > MAX_LINE_LENGTH) return { problem: "tooLong" };
-    return header ? readRow(line, header) : readLine(line);
+    if (LON_FIRST_BLOCK_START.test(line)) hint = { lonFirst: true };
+    return header ? parseRow(line, header) : readLine(line, hint);
   });
   return { results: firstHeader < 0 ? flagSlippedRows(lines, results) : results, skipped };
 }
@@ -75,7 +92,7 @@ function readLines(lines: string[]): { results: (LineResult | null)[]; skipped: 
 /** Reads each line rightly or says why it cannot. */
 export function readPaste(text: string): Paste | { error: string } {
   if (text.length > MAX_PASTE_LENGTH) return { error: t("coordinates.overLimit", { limit: MAX_PASTE_LENGTH / 1e6 }) };
-  const lines = linesOf(withoutInvisibles(text));
+  const lines = splitRows(withoutInvisibles(text));
   const { results, skipped } = readLines(lines);
   const points: PastedPoint[] = [];
   const invalidLines: InvalidLine[] = [];
@@ -87,13 +104,18 @@ export function readPaste(text: string): Paste | { error: string } {
     else points.push({ lat: result.lat, lon: result.lon, lineNo: i + 1, name: result.name });
   });
   const overLimit = points.splice(MAX_BULK_POINTS).length;
-  return { points, invalidLines, overLimit, skipped };
+  const isSwappable = results.some((result) => result?.swapped !== undefined);
+  const isProbablyLonFirst =
+    invalidLines.some(({ problem, fix }) => problem === "latRange" && fix !== undefined) &&
+    points.length + invalidLines.length > 1 &&
+    points.every(({ lon }) => Math.abs(lon) <= 90);
+  return { points, invalidLines, overLimit, skipped, isSwappable, isProbablyLonFirst };
 }
 
 /** The text with some lines replaced, and every line where it was. */
 function rewritten(text: string, replacement: (index: number) => string | undefined): string {
   return (
-    linesOf(text)
+    splitRows(text)
       .map((line, i) => replacement(i) ?? line)
       .join("\n") + (/[\r\n]$/.test(text) ? "\n" : "")
   );
@@ -105,7 +127,13 @@ export function withFixes(text: string, lines: InvalidLine[]): string {
 }
 
 /** Exchanges latitude and longitude on every line that does not itself say which is which. */
-export function withPairsSwapped(text: string): string {
-  const { results } = readLines(linesOf(withoutInvisibles(text)));
-  return rewritten(text, (i) => results[i]?.swapped);
+export function swapPairs(text: string): string {
+  const { results } = readLines(splitRows(withoutInvisibles(text)));
+  return rewritten(text, (index) => {
+    const result = results[index];
+    // A line with a decimal comma fix is swapped too, or applying the fix later would leave it in the old order.
+    if (result && "problem" in result && result.problem === "decimalCommas" && result.fix)
+      return readLine(result.fix).swapped;
+    return result?.swapped;
+  });
 }

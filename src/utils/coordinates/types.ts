@@ -14,7 +14,9 @@ export type Problem =
   | "letterO"
   | "link"
   | "columns"
-  | "tooLong";
+  | "tooLong"
+  | "multiplePoints"
+  | "ambiguousMinutes";
 
 export interface Refusal {
   problem: Problem;

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { readPaste, withFixes, withPairsSwapped } from "../read-paste";
+import { readPaste, withFixes, swapPairs } from "../read-paste";
 
 const readPairs = (text) => readPaste(text).points.map(({ lat, lon }) => [lat, lon]);
 
@@ -86,6 +86,12 @@ describe("invalid lines", () => {
     ["46.5, 200.5", "lonRange"],
     ["46,5, 8,25", "decimalCommas"],
     ["12 46 8", "unclear"],
+    ["1.01\t46.51234\t8.25123", "unclear"],
+    ["13.52, 71.97 W (Cusco)", "compass"],
+    ["46.51,8.25 46.52,8.26", "multiplePoints"],
+    ["LineString (8.25 46.51, 8.26 46.52)", "multiplePoints"],
+    ["<coordinates>8.25,46.51,0 8.26,46.52,0</coordinates>", "multiplePoints"],
+    ["https://www.google.com/maps/dir/46.1,7.1/46.9,8.9/@46.5,8.0,9z", "link"],
     ["2600123.5, 1200456.5", "projected"],
     ["46°61'00\"N 8°15'00\"E", "minutes"],
     ["46.5 N, 8.25 N", "compass"],
@@ -107,7 +113,52 @@ describe("invalid lines", () => {
   });
 });
 
+describe("tables and GIS text", () => {
+  test.each([
+    [
+      "degree, minute and second columns",
+      "Lat Deg\tLat Min\tLat Sec\tLon Deg\tLon Min\tLon Sec\n-13\t30\t0\t-72\t15\t0",
+    ],
+    ["merged headings", "Latitude\t\t\t\tLongitude\t\t\t\n13\t30\t0\tS\t72\t15\t0\tW"],
+    ["hemisphere columns at the end", "Lat\tLon\tN/S\tE/W\n13.5\t72.25\tS\tW"],
+    ["hemisphere columns in front", "GPSLatitudeRef,GPSLatitude,GPSLongitudeRef,GPSLongitude\nS,13.5,W,72.25"],
+    ["the headings xcoord and ycoord", "xcoord\tycoord\n-72.25\t-13.5"],
+    ["the headings E and N", "E\tN\n-72.25\t-13.5"],
+    ["German headings", "Länge;Breite\n-72,25;-13,5"],
+    ["grouped thousands before the coordinates", "Peak\t6,271\t20,574\t13°30′00″S 72°15′00″W"],
+    ["a one-point MultiPoint", "MultiPoint ((-72.25 -13.5))"],
+    ["KML over several lines", "<coordinates>\n-72.25,-13.5,0\n</coordinates>"],
+  ])("reads %s", (_description, text) => {
+    expect(readPairs(text)).toEqual([[-13.5, -72.25]]);
+  });
+
+  test.each(["North East corner", "North gate\t\t\tlost, east wall rebuilt"])("%j is not a header", (line) => {
+    expect(readPairs(`46.51, 8.25\n${line}\n46.53, 8.27`)).toHaveLength(2);
+  });
+
+  test("a point number column takes precedence over a code column as the name", () => {
+    expect(readPaste("Pt\tLat\tLon\tCode\n1001\t46.51\t8.25\tIP").points[0].name).toBe("1001");
+  });
+
+  test("a line break in a quoted cell starts no new row", () => {
+    const { points } = readPaste('A\t46.51\t8.25\t"bolt in wall\nnorth side"\nB\t46.52\t8.26\tok');
+    expect(points.map(({ lineNo }) => lineNo)).toEqual([1, 2]);
+  });
+
+  test("ditto marks do not join rows", () => {
+    expect(readPairs('A;46.51;8.25;"\nB;46.52;8.26;"')).toHaveLength(2);
+  });
+});
+
 describe("lists", () => {
+  test("a list is reported as longitude-first when swapping would make every line valid", () => {
+    expect(readPaste("-87.63, 41.88\n-90.20, 38.63").isProbablyLonFirst).toBe(true);
+  });
+
+  test("swapping includes a line that has a decimal comma fix", () => {
+    expect(swapPairs("8.25, 46.51\n8,26, 46,52")).toBe("46.51, 8.25\n46.52, 8.26");
+  });
+
   test("line numbers count the title, the header and empty rows", () => {
     expect(readPaste("Site 4\r\nNAME;LAT;LON\r\n;;\r\nHut;46,5;8,25\r\n")).toMatchObject({
       points: [{ name: "Hut", lat: 46.5, lon: 8.25, lineNo: 4 }],
@@ -121,7 +172,7 @@ describe("lists", () => {
   });
 
   test("swapping exchanges the pair and keeps the other columns", () => {
-    expect(withPairsSwapped("Hut\t8.25\t46.5\tnote")).toBe("Hut\t46.5\t8.25\tnote");
+    expect(swapPairs("Hut\t8.25\t46.5\tnote")).toBe("Hut\t46.5\t8.25\tnote");
   });
 
   test("text over 1 MB is rejected with the limit", () => {
