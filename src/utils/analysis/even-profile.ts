@@ -7,6 +7,9 @@ const MOST_STEPS = 50_000;
 // No path climbs this far this steeply. An altimeter does, when it corrects itself.
 const JUMP_M = 8;
 const JUMP_GRADE = 1;
+/** A jump must also exceed this multiple of the upper-quartile step. In a coarse recording, large steps are real. */
+const JUMP_OUTLIER_FACTOR = 12;
+const MAX_QUANTILE_SAMPLES = 1000;
 
 // The noisier a recording, the wider it is smoothed and the larger a swing must be to count.
 const NOISE_WINDOW_M = 100;
@@ -19,6 +22,13 @@ export interface EvenProfile {
   heights: Float64Array;
   /** The steps at which the way turns from rising to falling or back, from its first rise or fall to its last. */
   turns: number[];
+}
+
+/** Estimates a quantile of `getValue(0)` to `getValue(count - 1)` from an evenly spaced sample. */
+function estimateQuantile(count: number, getValue: (index: number) => number, quantile: number): number {
+  const stride = Math.ceil(count / MAX_QUANTILE_SAMPLES);
+  const sample = new Float64Array(Math.ceil(count / stride)).map((_, index) => getValue(index * stride));
+  return sample.sort()[Math.floor((sample.length - 1) * quantile)];
 }
 
 /** The known heights, shifted so that neither a jump between segments nor one of the altimeter leaves a step. */
@@ -40,11 +50,13 @@ function withoutJumps(
   // A correction can be spread over several points, so a whole run of sheer steps is weighed.
   const sheer = (i: number): number =>
     Math.abs(rises[i]) > (atM[i] - atM[i - 1]) * JUMP_GRADE ? Math.sign(rises[i]) : 0;
+  const typicalStepM = estimateQuantile(rises.length, (index) => Math.abs(rises[index]), 0.75);
+  const minJumpM = Math.max(JUMP_M, typicalStepM * JUMP_OUTLIER_FACTOR);
   for (let first = 1, end = 1; recorded && first < rises.length; first = Math.max(end, first + 1)) {
     const direction = sheer(first);
     let jumpM = 0;
     for (end = first; direction !== 0 && sheer(end) === direction; end++) jumpM += rises[end] * direction;
-    if (jumpM > JUMP_M) rises.fill(0, first, end);
+    if (jumpM > minJumpM) rises.fill(0, first, end);
   }
 
   let height = 0;
@@ -79,10 +91,7 @@ function smooth(heights: Float64Array, windowSteps: number): Float64Array {
 function noiseOf(heights: Float64Array, stepM: number): number {
   const once = smooth(heights, NOISE_WINDOW_M / stepM);
   const twice = smooth(once, NOISE_WINDOW_M / stepM);
-  const stride = Math.ceil(heights.length / 2500);
-  const errors = new Float64Array(Math.floor(heights.length / stride));
-  for (let k = 0, i = 0; k < errors.length; k++, i += stride) errors[k] = Math.abs(heights[i] - 2 * once[i] + twice[i]);
-  return errors.sort()[errors.length >> 1];
+  return estimateQuantile(heights.length, (index) => Math.abs(heights[index] - 2 * once[index] + twice[index]), 0.5);
 }
 
 function turnsOf(heights: Float64Array, swingM: number): number[] {

@@ -35,6 +35,11 @@ describe("filtered ascent", () => {
     expect(effortFrom(profile).ascentM).toBe(0);
   });
 
+  test("keeps the large steps of a coarse recording", () => {
+    const elevations = Array.from({ length: 201 }, (_, index) => 1600 + index * 2 + Math.floor(index / 20) * 15);
+    expect(effortFrom(evenProfile(measureElevations(elevations, 12), true)).ascentM).toBeCloseTo(550);
+  });
+
   test("keeps a cliff whose elevations come from the service", () => {
     expect(effortFrom(createDrawnProfile([100, 400, 400], 60)).ascentM).toBeCloseTo(300);
   });
