@@ -16,7 +16,8 @@ const sharedOptions = {
     "^@/(.*)$": "<rootDir>/src/$1",
     // The `react-native` entry points, which Metro also uses. Worklets do not compile from the CommonJS builds.
     "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
-    "^react-native-gesture-handler/ReanimatedSwipeable$": "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "react-native-gesture-handler/src/components/ReanimatedSwipeable",
   },
   setupFiles: ["<rootDir>/test/jest-setup.ts"],
   transformIgnorePatterns: [`node_modules/(?!(${COMPILED.join("|")}))`],

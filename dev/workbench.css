@@ -51,3 +51,8 @@
     font: inherit;
   }
 }
+
+/* A browser would scroll the list on a touch drag. On a phone, the gesture handler prevents that. */
+[data-testid="drag-handle"] {
+  touch-action: none;
+}

@@ -30,6 +30,8 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   render(<Root />);
   const map = await screen.findByTestId("map");
+  // The test renderer has no native node for the bottom sheet to scroll, which it warns about.
+  jest.spyOn(console, "warn").mockImplementation(() => {});
   fireEvent(map, "layout", { nativeEvent: { layout: { width: 390, height: 790 } } });
 });
 

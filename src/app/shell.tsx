@@ -17,6 +17,8 @@ import { Icon } from "@/components/icon";
 import { LoadGate } from "@/components/load-gate";
 import { NoticeBar } from "@/components/notice-bar";
 import { Prompts } from "@/components/prompts";
+import { TapGuard } from "@/components/tap-guard";
+import { SPACE, TOUCH_TARGET } from "@/constants/layout";
 import { FONT, THEMES } from "@/constants/theme";
 import type { StackParams } from "@/data/navigation";
 import type { IconName } from "@/data/prompts";
@@ -28,6 +30,9 @@ const FONTS = { [FONT.regular]: Inter_400Regular, [FONT.strong]: Inter_600SemiBo
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>["settings"] = {
   icon: ({ name, size, color }) => <Icon name={name as IconName} size={size} color={color} />,
 };
+
+/** Keeps the snackbar below the overlay switch and left of the zoom buttons. */
+const MAP_CONTROLS_INSET = SPACE.md + TOUCH_TARGET;
 
 /** The theme, the fonts and what every screen shares. */
 export function Shell(): ReactNode {
@@ -59,9 +64,16 @@ export function Shell(): ReactNode {
             </NavigationContainer>
           </LoadGate>
           {/* On the map, the foot of the screen belongs to the card's buttons. */}
-          <NoticeBar place={onMap ? { top: insets.top } : { bottom: insets.bottom + BAR.height }} />
+          <NoticeBar
+            position={
+              onMap
+                ? { top: insets.top + MAP_CONTROLS_INSET, right: MAP_CONTROLS_INSET }
+                : { bottom: insets.bottom + BAR.height }
+            }
+          />
           <Prompts />
         </PaperProvider>
+        <TapGuard />
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,7 +1,7 @@
 import { atom } from "jotai";
 import { MAX_FILE_BYTES } from "@/constants/limits";
 import { t } from "@/i18n";
-import { createBackup, parseBackup, planRestore, type Backup, type RestorePlan } from "@/services/storage/backup";
+import { createBackup, parseBackup, planRestore, type RestorePlan } from "@/services/storage/backup";
 import { outgoingFile } from "@/utils/export/files";
 import { fileText } from "@/utils/file-text";
 import { formatDate } from "@/utils/format";
@@ -42,20 +42,20 @@ export const exportBackupAtom = atom(null, async (get, set) => {
   await set(shareAtom, outgoingFile(fileName, "json", text));
 });
 
-const hasChanges = (plan: RestorePlan): boolean =>
-  plan.favorites.length > 0 || plan.routes.length > 0 || plan.preferences !== null;
-
-function describeRestore(backup: Backup, plan: RestorePlan): string {
-  const formatCounts = (records: Pick<Backup, "favorites" | "routes">): Record<"favorites" | "routes", string> => ({
-    favorites: t("backup.favorites", { count: records.favorites.length }),
-    routes: t("backup.routes", { count: records.routes.length }),
-  });
-  const contents = t("backup.restore.contents", { date: formatDate(backup.createdAt), ...formatCounts(backup) });
-  if (!hasChanges(plan)) return `${contents}\n\n${t("backup.restore.upToDate")}`;
-  const changes = t("backup.restore.changes", formatCounts(plan));
-  const preferences = t(plan.preferences ? "backup.restore.preferencesReplaced" : "backup.restore.preferencesKept");
-  return `${contents}\n\n${changes} ${preferences}\n\n${t("backup.restore.guarantee")}`;
+/** Returns one bullet per non-empty kind of record, or "" if there is none. */
+function formatContents({ favorites, routes, preferences }: RestorePlan): string {
+  const items = [
+    favorites.length > 0 && t("backup.favorites", { count: favorites.length }),
+    routes.length > 0 && t("backup.routes", { count: routes.length }),
+    preferences !== null && t("backup.preferences"),
+  ];
+  return items
+    .filter(Boolean)
+    .map((item) => `•  ${item}`)
+    .join("\n");
 }
+
+export const isRestoringAtom = atom(false);
 
 const applyRestorePlanAtom = atom(null, async (get, set, plan: RestorePlan) => {
   const storage = get(storageAtom);
@@ -81,12 +81,19 @@ export const restoreBackupAtom = atom(null, async (get, set) => {
   if (typeof backup === "string") return set(showMessageAtom, file.name, t(`backup.errors.${backup}`));
 
   const plan = await planRestore(backup, get(storageAtom), get(settings.value));
+  const contents = t("backup.restore.contents", { date: formatDate(backup.createdAt), list: formatContents(backup) });
+  const changes = formatContents(plan);
+  if (changes === "")
+    return set(showMessageAtom, t("backup.restore.nothing"), `${contents}\n\n${t("backup.restore.upToDate")}`);
+
   const answer = await set(askAtom, {
-    title: t(hasChanges(plan) ? "backup.restore.question" : "backup.restore.nothing"),
-    message: describeRestore(backup, plan),
-    answers: hasChanges(plan) ? [{ id: "restore", label: t("backup.restore.confirm"), tone: "main" }] : [],
+    title: t("backup.restore.question"),
+    message: `${contents}\n\n${t("backup.restore.changes", { list: changes })}\n\n${t("backup.restore.guarantee")}`,
+    answers: [{ id: "restore", label: t("backup.restore.confirm"), tone: "main" }],
   });
   if (answer === null) return;
+  set(isRestoringAtom, true);
   const isComplete = await set(applyRestorePlanAtom, plan);
+  set(isRestoringAtom, false);
   set(noticeAtom, { message: t(isComplete ? "backup.restore.done" : "backup.restore.partial") });
 });

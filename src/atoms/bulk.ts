@@ -3,12 +3,20 @@ import { atom } from "jotai";
 import { MAX_PASTE_LENGTH } from "@/constants/limits";
 import type { HeightResults } from "@/data/reading";
 import { t } from "@/i18n";
-import { readPaste, type Paste, type PastedPoint } from "@/utils/coordinates/read-paste";
+import {
+  readPaste,
+  swapPairs,
+  withFixes,
+  type InvalidLine,
+  type Paste,
+  type PastedPoint,
+} from "@/utils/coordinates/read-paste";
 import { newWaypoint, withHeights } from "@/utils/route/edits";
 import { noticeAtom } from "./prompts";
 import { newDraft } from "./route/draft";
 import { saveAndOpenAtom } from "./route/library";
 import { servicesAtom } from "./services";
+import { blockTapsAtom } from "./tap-guard";
 
 /** Held in memory only. What was parsed and fetched always belongs to the text as it stands. */
 interface BulkSession {
@@ -44,13 +52,27 @@ export const fetchAtom = atom(null, (get, set) => {
 
 /** Makes a change to the whole text, with an offer to undo it. */
 const replaceAtom = atom(null, (get, set, message: string, change: () => void) => {
-  const former = get(bulkAtom).rawText;
+  const previous = get(bulkAtom);
   change();
-  if (former.trim() === "" || former === get(bulkAtom).rawText) return;
-  set(noticeAtom, { message, action: { label: t("common.undo"), onPress: () => set(parseAtom, former) } });
+  if (previous.rawText.trim() === "" || previous.rawText === get(bulkAtom).rawText) return;
+  function restoreSession(): void {
+    set(chosenPointAtom, null);
+    set(bulkAtom, previous);
+  }
+  set(noticeAtom, { message, action: { label: t("common.undo"), onPress: restoreSession } });
 });
 
 export const clearAtom = atom(null, (_get, set) => set(replaceAtom, t("bulk.cleared"), () => set(bulkAtom, EMPTY)));
+
+export const swapPairsAtom = atom(null, (get, set) => {
+  set(blockTapsAtom);
+  set(replaceAtom, t("bulk.swapped"), () => set(parseAtom, swapPairs(get(bulkAtom).rawText)));
+});
+
+export const applyFixesAtom = atom(null, (get, set, lines: InvalidLine[]) => {
+  set(blockTapsAtom);
+  set(parseAtom, withFixes(get(bulkAtom).rawText, lines));
+});
 
 export const pasteAtom = atom(null, async (get, set) => {
   const text = await get(servicesAtom)

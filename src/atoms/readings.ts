@@ -36,8 +36,8 @@ export const mapMoveAtom = atom<CameraMove | null>(null);
 
 export const restoreMapAtom = atom(null, async (get, set) => {
   await set(lastView.load);
-  const { reading } = get(lastView.value);
-  if (reading) set(mapSpotAtom, { ...set(newSpotAtom, reading), restored: reading });
+  const { reading, accuracyM } = get(lastView.value);
+  if (reading) set(mapSpotAtom, { ...set(newSpotAtom, reading), accuracyM, restored: reading });
 });
 
 /** Centres the Map tab on a place and reads it. */
@@ -50,5 +50,5 @@ export const centerAndReadAtom = atom(null, (get, set, place: Point | Fix) => {
 export const noteReadingAtom = atom(null, async (get, set, reading: ElevationReading) => {
   set(latestReadingAtom, reading);
   const onMap = get(mapSpotAtom);
-  if (onMap?.id === reading.id && !onMap.restored) await set(rememberViewAtom, { reading });
+  if (onMap?.id === reading.id && !onMap.restored) await set(rememberViewAtom, { reading, accuracyM: onMap.accuracyM });
 });

@@ -1,6 +1,6 @@
 import { atom } from "jotai";
 import { DEFAULT_ADDRESSES } from "@/constants/addresses";
-import { DEFAULT_SETTINGS, type Settings } from "@/data/settings";
+import { DEFAULT_SETTINGS, PREFERENCE_KEYS, type Settings } from "@/data/settings";
 import { saveAtom } from "./saving";
 import { storageAtom } from "./services";
 import { stored } from "./stored";
@@ -16,7 +16,9 @@ export const overlayUrlAtom = atom((get) => get(settings.value).overlayUrl ?? DE
 /** The change shows at once. Tells whether it was also saved. */
 export const changeSettingsAtom = atom(null, (get, set, change: Partial<Settings>) => {
   const formerUrl = get(elevationUrlAtom);
-  set(settings.value, { ...get(settings.value), updatedAt: new Date().toISOString(), ...change });
+  const updatedAt = { ...get(settings.value).updatedAt };
+  for (const key of PREFERENCE_KEYS) if (key in change) updatedAt[key] = new Date().toISOString();
+  set(settings.value, { ...get(settings.value), updatedAt, ...change });
   return set(saveAtom, async () => {
     const storage = get(storageAtom);
     if (get(elevationUrlAtom) !== formerUrl) await storage.cache.clear();

@@ -1,6 +1,8 @@
-import type { ReactNode } from "react";
+import { useSetAtom } from "jotai";
+import { useLayoutEffect, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Modal, Portal, Text, useTheme } from "react-native-paper";
+import { blockTapsAtom } from "@/atoms/tap-guard";
 import { CORNER, SPACE } from "@/constants/layout";
 import { t } from "@/i18n";
 import { Row } from "./row";
@@ -16,6 +18,13 @@ interface Props {
 /** A dialog for use inside a portal. Its content scrolls, so the buttons stay in reach. */
 export function DialogFrame({ title, onDismiss, buttons, children }: Props): ReactNode {
   const { colors } = useTheme();
+  const blockTaps = useSetAtom(blockTapsAtom);
+  // Opening and closing both replace the view under the finger.
+  useLayoutEffect(() => {
+    blockTaps();
+    return blockTaps;
+  }, [blockTaps]);
+
   return (
     <Modal
       visible

@@ -13,6 +13,7 @@ interface Props {
   note?: string;
   /** A figure at the row's end. */
   value?: string;
+  valueNote?: string;
   onPress: () => void;
   /** A button of its own beside the row. */
   trail?: ReactNode;
@@ -26,6 +27,7 @@ export function ListRow({
   title,
   note,
   value,
+  valueNote,
   onPress,
   trail,
   selected,
@@ -37,7 +39,9 @@ export function ListRow({
       <TouchableRipple
         role="button"
         aria-expanded={expanded}
-        aria-label={[selected && t("common.selected"), spokenLead, title, value, note].filter(Boolean).join(", ")}
+        aria-label={[selected && t("common.selected"), spokenLead, title, value, valueNote, note]
+          .filter(Boolean)
+          .join(", ")}
         onPress={() => onPress()}
         style={styles.touch}
       >
@@ -48,7 +52,12 @@ export function ListRow({
               <Text variant="titleSmall">{title}</Text>
               {note !== undefined && <Note>{note}</Note>}
             </View>
-            {value !== undefined && <Text variant="titleMedium">{value}</Text>}
+            {value !== undefined && (
+              <View style={styles.values}>
+                <Text variant="titleMedium">{value}</Text>
+                {valueNote !== undefined && <Note>{valueNote}</Note>}
+              </View>
+            )}
           </View>
         </View>
       </TouchableRipple>
@@ -73,4 +82,5 @@ const styles = StyleSheet.create({
   beforeTrail: { paddingRight: 0 },
   texts: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACE.sm },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  values: { alignItems: "flex-end" },
 });

@@ -9,7 +9,7 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 const SHOWN_FOR_MS = 5000;
 
 /** The app's one snackbar. */
-export function NoticeBar({ place }: { place: { top: number } | { bottom: number } }): ReactNode {
+export function NoticeBar({ position }: { position: { top: number; right: number } | { bottom: number } }): ReactNode {
   const [notice, setNotice] = useAtom(noticeAtom);
   useAnnouncement(notice?.message);
   // Paper's own timer does not start again when one notice replaces another.
@@ -21,7 +21,7 @@ export function NoticeBar({ place }: { place: { top: number } | { bottom: number
 
   if (!notice) return null;
   return (
-    <View style={[styles.lane, place]}>
+    <View style={[styles.lane, position]}>
       <Snackbar
         visible
         duration={Infinity}

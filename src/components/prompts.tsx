@@ -65,10 +65,11 @@ function MenuDialog(): ReactNode {
 function NameDialog(): ReactNode {
   const request = useAtomValue(nameRequestAtom);
   if (!request) return null;
-  const { title, suggestion, save, close } = request;
+  const { title, help, suggestion, save, close } = request;
   return (
     <TextDialog
       title={title}
+      help={help}
       label={t("common.name")}
       initial={suggestion}
       schema={typedNameSchema}

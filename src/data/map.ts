@@ -48,4 +48,6 @@ export interface MapViewProps {
 export interface LastView {
   view: Viewpoint;
   reading: ElevationReading | null;
+  /** The position accuracy, if the reading came from the location button. */
+  accuracyM?: number | null;
 }

@@ -27,6 +27,7 @@ export interface Menu {
 
 export interface NameRequest {
   title: string;
+  help?: string;
   suggestion: string;
   /** Tells whether the name was saved. If not, the dialog stays open with what was typed. */
   save: (name: string) => Promise<boolean>;

@@ -3,6 +3,8 @@ export type DistanceUnit = (typeof DISTANCE_UNITS)[number];
 
 export const APPEARANCES = ["system", "light", "dark"] as const;
 
+export const PREFERENCE_KEYS = ["overlayOn", "distanceUnit", "appearance"] as const;
+
 export interface Preferences {
   overlayOn: boolean;
   distanceUnit: DistanceUnit;
@@ -13,8 +15,8 @@ export interface Preferences {
 export interface Settings extends Preferences {
   elevationUrl: string | null;
   overlayUrl: string | null;
-  /** Null until the user first changes a setting. */
-  updatedAt: string | null;
+  /** When the user last changed each preference. A restore merges them one by one. */
+  updatedAt: Partial<Record<keyof Preferences, string>>;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -23,5 +25,5 @@ export const DEFAULT_SETTINGS: Settings = {
   appearance: "system",
   elevationUrl: null,
   overlayUrl: null,
-  updatedAt: null,
+  updatedAt: {},
 };

@@ -1,4 +1,6 @@
 import { useNavigation, type NavigationProp } from "@react-navigation/native";
+import { useSetAtom } from "jotai";
+import { blockTapsAtom } from "@/atoms/tap-guard";
 import type { StackParams, TabParams } from "@/data/navigation";
 
 interface GoTo {
@@ -9,8 +11,12 @@ interface GoTo {
 
 export function useGoTo(): GoTo {
   const navigation = useNavigation<NavigationProp<StackParams>>();
+  const blockTaps = useSetAtom(blockTapsAtom);
   return {
-    tab: (screen) => navigation.navigate("Tabs", { screen }, { pop: true }),
+    tab(screen) {
+      blockTaps();
+      navigation.navigate("Tabs", { screen }, { pop: true });
+    },
     screen: (name) => navigation.navigate(name),
     back: () => navigation.goBack(),
   };

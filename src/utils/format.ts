@@ -53,3 +53,6 @@ export const formatPoint = (point: Point): string => pointKey(point).replace(","
 
 const DAY = new Intl.DateTimeFormat("en-GB", { day: "numeric", month: "short", year: "numeric" });
 export const formatDate = (iso: string): string => DAY.format(new Date(iso));
+
+const TIME_OF_DAY = new Intl.DateTimeFormat("en-GB", { hour: "2-digit", minute: "2-digit" });
+export const formatTime = (date: Date): string => TIME_OF_DAY.format(date);

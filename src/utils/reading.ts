@@ -5,9 +5,10 @@ import { t } from "@/i18n";
 import { formatHeight, formatRise } from "./format";
 import { findAt } from "./geo/point-key";
 import { terrainAt } from "./geo/terrain";
+import { latitudeOnMap } from "./map/camera";
 
 /** A position less certain than this may lie on quite different ground. */
-const APPROXIMATE_FROM_M = 100;
+export const APPROXIMATE_FROM_M = 100;
 
 /** What the card shows for a spot. Offline, a favorite's own height stands in for one that is not cached. */
 export function readingState({ id, point }: Spot, result: HeightResult | undefined, favorite?: Favorite): ReadingState {
@@ -52,6 +53,7 @@ export function readingNotes(reading: ElevationReading, { previous, accuracyM }:
   return [
     reading.isWater && t(reading.elevationM === 0 ? "reading.depthUnknown" : "reading.openWater"),
     accuracyM && describeAccuracy(accuracyM),
+    latitudeOnMap(reading.lat) !== reading.lat && t("reading.beyondMap"),
     preset && t("reading.published", { height: formatHeight(preset.publishedM) }),
     t("reading.source", { source: reading.source }),
     previous && t("reading.difference", { rise: formatRise(reading.elevationM - previous.elevationM) }),

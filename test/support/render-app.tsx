@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { App } from "@/app/app";
 import storageV1 from "../fixtures/storage-v1.json";
 import { createFakeServices } from "./fake-services";
@@ -14,5 +14,6 @@ export async function renderApp(tabName, serviceOverrides) {
 }
 
 export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
+  const button = await screen.findByRole("button", { name });
+  await act(async () => void fireEvent.press(button));
 }

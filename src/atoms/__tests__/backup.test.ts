@@ -41,7 +41,7 @@ describe("restore on a new phone", () => {
 
   test("previews the contents before writing", async () => {
     await app.previewBackup(backupText);
-    expect(app.question.message).toContain("holds 1 favorite, 1 route and preferences");
+    expect(app.question.message).toContain("holds:\n•  1 favorite\n•  1 route\n•  Preferences");
     expect(app.services.store.rows).toEqual({});
   });
 
@@ -63,6 +63,18 @@ describe("restore on a new phone", () => {
     backup.preferences.overlayUrl = "https://example.org/{z}/{x}/{y}.png";
     await app.restoreBackup(JSON.stringify(backup));
     expect(app.store.get(settings.value)).toMatchObject({ distanceUnit: "mi", elevationUrl: null, overlayUrl: null });
+  });
+
+  test("merges preferences one by one", async () => {
+    await app.dispatch(changeSettingsAtom, { overlayOn: true });
+    await app.restoreBackup(backupText);
+    expect(app.store.get(settings.value)).toMatchObject({ distanceUnit: "mi", overlayOn: true });
+  });
+
+  test("adds no second favorite at the same point", async () => {
+    await app.addFavorite("Same point");
+    await app.restoreBackup(backupText);
+    expect(app.favorites).toMatchObject([{ name: "Same point" }]);
   });
 
   test("writes nothing when repeated", async () => {

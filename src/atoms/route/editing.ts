@@ -6,10 +6,11 @@ import { t } from "@/i18n";
 import { findAt } from "@/utils/geo/point-key";
 import { append, withFailedPending, type Edit, type Place } from "@/utils/route/edits";
 import { noticeAtom } from "../prompts";
+import { blockTapsAtom } from "../tap-guard";
 import { changeDraftAtom, draft } from "./draft";
 import { fetchHeightsAtom, retryHeightsAtom } from "./heights";
 import { waypointsAtom } from "./measured";
-import { clearMarksAtom, needsFramingAtom, placingAtom } from "./view";
+import { chosenPassAtom, clearMarksAtom, needsFramingAtom, placingAtom, userFixAtom } from "./view";
 
 const UNDO_STEPS = 200;
 
@@ -52,6 +53,13 @@ export const travelAtom = atom(null, (get, set, way: "undo" | "redo") => {
   set(showStepAtom, { ...step, waypoints: withFailedPending(step.waypoints) });
 });
 
+/** Applies `edit` and shows `message` with an Undo action. */
+export const editWithNoticeAtom = atom(null, (_get, set, edit: Edit, message: string) => {
+  if (!set(editAtom, edit)) return;
+  set(blockTapsAtom);
+  set(noticeAtom, { message, action: { label: t("common.undo"), onPress: () => set(travelAtom, "undo") } });
+});
+
 /** Notes that the saved route has changed or gone, after which no other step of the history matches it. */
 export const markSavedAtom = atom(null, (get, set, change: Partial<Draft>) => {
   const { undo, redo } = get(historyAtom);
@@ -65,6 +73,8 @@ export const replaceDraftAtom = atom(null, (_get, set, next: Draft) => {
   set(historyAtom, { undo: [], redo: [] });
   set(clearMarksAtom);
   set(placingAtom, null);
+  set(userFixAtom, null);
+  set(chosenPassAtom, 0);
   set(needsFramingAtom, next.waypoints.length > 0);
   const written = set(changeDraftAtom, next);
   set(retryHeightsAtom);

@@ -18,24 +18,29 @@ const suggestName = ({ name, createdAt }: Draft): string =>
   name ?? t("route.suggestion", { date: formatDate(createdAt) });
 
 const writeDraftAsRouteAtom = atom(null, async (get, set, name: string) => {
-  // A record that cannot be read, or that a restored backup has replaced, stays. The draft is saved beside it.
+  // The draft gets a new id if the stored route is unreadable, was replaced by a restore, or is being saved as a copy.
   const existing = await get(storageAtom).routes.read(get(draft.value).id);
-  const { savedAt } = get(draft.value);
-  const taken = existing === UNREADABLE || (existing !== null && savedAt !== null && existing.updatedAt !== savedAt);
-  const id = taken ? randomUUID() : get(draft.value).id;
+  const { savedAt, unsaved } = get(draft.value);
+  const wasReplaced = isReadable(existing) && savedAt !== null && existing.updatedAt !== savedAt;
+  const isCopy = isReadable(existing) && unsaved && name !== existing.name;
+  const needsNewId = existing === UNREADABLE || wasReplaced || isCopy;
+  const id = needsNewId ? randomUUID() : get(draft.value).id;
   const updatedAt = new Date().toISOString();
+
+  const createdAt = isCopy ? updatedAt : get(draft.value).createdAt;
 
   // Heights may arrive during the write.
   for (let written; written !== get(draft.value);) {
     written = get(draft.value);
-    await set(writeRouteAtom, toRoute({ ...written, id }, name, updatedAt));
+    await set(writeRouteAtom, toRoute({ ...written, id, createdAt }, name, updatedAt));
   }
-  await set(markSavedAtom, { id, name, savedAt: updatedAt, unsaved: false });
+  await set(markSavedAtom, { id, name, createdAt, savedAt: updatedAt, unsaved: false });
 });
 
 const nameAndWriteAtom = atom(null, async (_get, set, route: Draft, write: (name: string) => Promise<void>) => {
   const saved = await set(askNameAtom, {
     title: t("route.nameTitle"),
+    help: route.savedAt !== null && route.unsaved ? t("route.copyHelp") : undefined,
     suggestion: suggestName(route),
     save: (name) => set(saveAtom, () => write(name)),
   });

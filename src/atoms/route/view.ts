@@ -16,12 +16,6 @@ export const routeMoveAtom = atom<CameraMove | null>(null);
 /** The map is to show the whole route when it is next in front. */
 export const needsFramingAtom = atom(true);
 
-/** Ends the placing mode. The map shrinks when "drop" mode ends, so the camera is refitted to the route. */
-export const stopPlacingAtom = atom(null, (get, set) => {
-  if (get(placingAtom)?.kind === "drop") set(needsFramingAtom, true);
-  set(placingAtom, null);
-});
-
 /** How far along the route the chart is being read. Only the chart's readout and the map follow it. */
 export const cursorAtom = atom<number | null>(null);
 export const chosenWaypointAtom = atom<string | null>(null);
@@ -43,7 +37,7 @@ export const clearMarksAtom = atom(null, (_get, set) => {
   set(chosenWaypointAtom, null);
 });
 
-export const userFixAtom = atom<Fix | null>(null);
+export const userFixAtom = atom<(Fix & { time: Date }) | null>(null);
 export const chosenPassAtom = atom(0);
 
 export const whereaboutsAtom = atom((get) => {

@@ -6,8 +6,7 @@ import { bulkAtom, clearAtom } from "@/atoms/bulk";
 import { SPACE } from "@/constants/layout";
 import { useHeights } from "@/hooks/reading/useHeights";
 import { t } from "@/i18n";
-import { comparePoints, inOrder, ORDERS, type ComparedPoint, type Order } from "@/utils/comparison";
-import { Choice } from "../choice";
+import { comparePoints, inOrder, type ComparedPoint, type Order } from "@/utils/comparison";
 import { IconAction } from "../icon-action";
 import { PAGE, Screen } from "../screen";
 import { ComparisonCard } from "./comparison-card";
@@ -15,6 +14,7 @@ import { ParseReport } from "./parse-report";
 import { PasteBox, PasteExamples } from "./paste-box";
 import { PointRow } from "./point-row";
 import { ResultActions } from "./result-actions";
+import { TableHeading } from "./table-heading";
 
 /** Leaves the end of the parse report in sight, where any unread lines are. */
 const ABOVE_RESULT = 96;
@@ -40,6 +40,7 @@ export function BulkScreen(): ReactNode {
       title={t("bulk.title")}
       actions={<IconAction icon="eraser" label={t("bulk.clear")} disabled={rawText === ""} onPress={clear} />}
     >
+      <ResultActions points={points} results={results} comparedPoints={compared} />
       <FlatList
         ref={list}
         data={compared && inOrder(compared, order)}
@@ -50,19 +51,12 @@ export function BulkScreen(): ReactNode {
         contentContainerStyle={[PAGE, styles.rows]}
         ListHeaderComponent={
           <View style={styles.header}>
-            <PasteBox />
-            {parsed ? <ParseReport parsed={parsed} /> : <PasteExamples />}
+            <PasteBox isFetching={asked && !results} />
+            {parsed && <ParseReport parsed={parsed} />}
+            {rawText === "" && <PasteExamples />}
             {asked && !results && <ActivityIndicator aria-label={t("bulk.fetching")} />}
             {compared && <ComparisonCard points={compared} results={results} onRetry={retry} onPlaced={reveal} />}
-            {points.length > 0 && <ResultActions points={points} results={results} />}
-            {compared && (
-              <Choice
-                label={t("bulk.order")}
-                options={ORDERS.map((value) => ({ value, label: t(`bulk.orders.${value}`) }))}
-                value={order}
-                onChange={setOrder}
-              />
-            )}
+            {compared && <TableHeading order={order} onOrderChange={setOrder} />}
           </View>
         }
       />
@@ -72,5 +66,5 @@ export function BulkScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   rows: { gap: SPACE.xs },
-  header: { gap: SPACE.md, marginBottom: SPACE.xs },
+  header: { gap: SPACE.md },
 });

@@ -12,14 +12,8 @@ import { Card } from "../card";
 import { ProfileChart } from "../chart/profile-chart";
 import { Figure, FigureGrid } from "../figure";
 import { OfflineBadge } from "../reading/badges";
-import { ShowOnMapButton } from "../reading/show-on-map-button";
 import { Row } from "../row";
 import { WarningStrip } from "../warning-strip";
-
-function ChosenPointAction({ points }: { points: ComparedPoint[] }): ReactNode {
-  const chosen = useAtomValue(chosenPointAtom);
-  return <ShowOnMapButton point={chosen === null ? null : points[chosen]} />;
-}
 
 interface Props {
   points: ComparedPoint[];
@@ -71,7 +65,6 @@ export function ComparisonCard({ points, results, onRetry, onPlaced }: Props): R
               highest: formatHeight(spread.max),
             })}
           />
-          <ChosenPointAction points={points} />
         </>
       )}
     </Card>

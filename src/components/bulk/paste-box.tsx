@@ -16,7 +16,7 @@ const closingKeyboard = (action: () => unknown) => (): void => {
   action();
 };
 
-export function PasteBox(): ReactNode {
+export function PasteBox({ isFetching }: { isFetching: boolean }): ReactNode {
   const { rawText, error } = useAtomValue(bulkAtom);
   const type = useSetAtom(typeAtom);
   const paste = useSetAtom(pasteAtom);
@@ -43,8 +43,8 @@ export function PasteBox(): ReactNode {
         <ActionButton
           grow
           tone="main"
-          label={t("bulk.fetch")}
-          disabled={empty}
+          label={t(isFetching ? "bulk.fetching" : "bulk.fetch")}
+          disabled={empty || isFetching}
           onPress={closingKeyboard(fetchHeights)}
         />
       </Row>

@@ -1,44 +1,64 @@
-import { useStore } from "jotai";
+import { useAtomValue, useStore } from "jotai";
 import type { ReactNode } from "react";
-import { bulkAtom, saveAsRouteAtom } from "@/atoms/bulk";
+import { bulkAtom, chosenPointAtom, saveAsRouteAtom } from "@/atoms/bulk";
 import { copyAtom, shareAtom } from "@/atoms/outside";
 import type { HeightResults } from "@/data/reading";
+import { useShowOnMap } from "@/hooks/map/useShowOnMap";
 import { useGoTo } from "@/hooks/useGoTo";
 import { useOnce } from "@/hooks/useOnce";
 import { t } from "@/i18n";
-import { comparePoints, comparisonFile, heightColumn } from "@/utils/comparison";
+import { comparisonFile, heightColumn, type ComparedPoint } from "@/utils/comparison";
 import type { PastedPoint } from "@/utils/coordinates/read-paste";
-import { ActionButton } from "../action-button";
-import { Row } from "../row";
+import { BarButton } from "../bar-button";
+import { Toolbar } from "../toolbar";
 
-export function ResultActions({
-  points,
-  results,
-}: {
+interface Props {
   points: PastedPoint[];
+  /** Both are undefined until the elevations have been fetched. */
   results: HeightResults | undefined;
-}): ReactNode {
+  comparedPoints: ComparedPoint[] | undefined;
+}
+
+export function ResultActions({ points, results, comparedPoints = [] }: Props): ReactNode {
   const store = useStore();
   const goTo = useGoTo();
-  const copy = (known: HeightResults): unknown =>
-    store.set(copyAtom, heightColumn(store.get(bulkAtom).rawText, comparePoints(points, known)), t("bulk.copied"));
-  const [share] = useOnce((known: HeightResults) => store.set(shareAtom, comparisonFile(comparePoints(points, known))));
+  const showOnMap = useShowOnMap();
+  const selectedIndex = useAtomValue(chosenPointAtom);
+  const selectedPoint = comparedPoints.find(({ index }) => index === selectedIndex);
+  const elevationCount = comparedPoints.filter(({ elevationM }) => elevationM !== null).length;
+  const [exportCsv] = useOnce(() => store.set(shareAtom, comparisonFile(comparedPoints)));
+
+  function copyElevations(): void {
+    const column = heightColumn(store.get(bulkAtom).rawText, comparedPoints);
+    void store.set(copyAtom, column, t("bulk.copied", { count: points.length - elevationCount }));
+  }
 
   async function saveAsRoute(): Promise<void> {
     if (await store.set(saveAsRouteAtom, points, results)) goTo.tab("Route");
   }
 
   return (
-    <Row>
-      {results && (
-        <ActionButton grow tone="soft" icon="content-copy" label={t("bulk.copy")} onPress={() => copy(results)} />
-      )}
-      {results && (
-        <ActionButton grow tone="soft" icon="export-variant" label={t("bulk.export")} onPress={() => share(results)} />
-      )}
-      {points.length > 1 && (
-        <ActionButton grow icon="map-marker-path" label={t("bulk.saveAsRoute")} onPress={saveAsRoute} />
-      )}
-    </Row>
+    <Toolbar>
+      <BarButton
+        strong
+        icon="content-copy"
+        label={t("bulk.copy")}
+        disabled={elevationCount === 0}
+        onPress={copyElevations}
+      />
+      <BarButton icon="export-variant" label={t("bulk.export")} disabled={elevationCount === 0} onPress={exportCsv} />
+      <BarButton
+        icon="map-marker-path"
+        label={t("bulk.saveAsRoute")}
+        disabled={points.length < 2}
+        onPress={saveAsRoute}
+      />
+      <BarButton
+        icon="map-outline"
+        label={t("common.showOnMap")}
+        disabled={!selectedPoint}
+        onPress={() => selectedPoint && showOnMap(selectedPoint)}
+      />
+    </Toolbar>
   );
 }

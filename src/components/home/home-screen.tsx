@@ -36,7 +36,7 @@ export function HomeScreen(): ReactNode {
         <AppMap label={t("map.label")} {...map} />
         <Crosshair />
       </Animated.View>
-      <Animated.View style={[styles.bottom, aboveCard]}>
+      <Animated.View pointerEvents="box-none" style={[styles.bottom, aboveCard]}>
         <Floating style={styles.buttons}>
           <MapButton icon="map-marker-down" label={t("map.readHere")} caption={t("map.readHere")} onPress={readHere} />
           <LocateButton locator={locator} />
@@ -65,7 +65,6 @@ const styles = StyleSheet.create({
     right: SPACE.md,
     bottom: SPACE.xs,
     gap: SPACE.sm,
-    pointerEvents: "box-none",
   },
   buttons: { flexDirection: "row", justifyContent: "space-between" },
 });

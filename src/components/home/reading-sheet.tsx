@@ -78,7 +78,9 @@ export function ReadingSheet({ spot, maxHeight, top }: Props): ReactNode {
       accessibilityLabel={null}
     >
       <BottomSheetScrollView>
-        <View style={styles.content}>{spot ? <ReadingCard spot={spot} corner={toggle} /> : <Invitation />}</View>
+        <View style={styles.content}>
+          {spot ? <ReadingCard spot={spot} corner={toggle} isCollapsed={!open} /> : <Invitation />}
+        </View>
       </BottomSheetScrollView>
     </BottomSheet>
   );

@@ -20,6 +20,7 @@ export function CoordinateForm({ form }: { form: LookupForm }): ReactNode {
             control={form.control}
             name={axis}
             label={t(`lookup.${axis}`)}
+            placeholder={t(`lookup.placeholders.${axis}`)}
             keyboardType={SIGNED_KEYPAD}
             autoCorrect={false}
             returnKeyType="search"

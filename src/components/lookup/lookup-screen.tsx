@@ -2,14 +2,16 @@ import { useSetAtom } from "jotai";
 import { useRef, useState, type ReactNode } from "react";
 import { Keyboard, StyleSheet, type ScrollView } from "react-native";
 import { newSpotAtom } from "@/atoms/readings";
+import { blockTapsAtom } from "@/atoms/tap-guard";
 import { SPACE } from "@/constants/layout";
 import type { Point } from "@/data/geo";
 import type { Spot } from "@/data/reading";
+import { useShowOnMap } from "@/hooks/map/useShowOnMap";
 import { useLookupForm } from "@/hooks/reading/useLookupForm";
 import { t } from "@/i18n";
+import { ActionButton } from "../action-button";
 import { Card } from "../card";
 import { ReadingCard } from "../reading/reading-card";
-import { ShowOnMapButton } from "../reading/show-on-map-button";
 import { Screen, ScrollPage } from "../screen";
 import { CoordinateForm } from "./coordinate-form";
 import { PresetList } from "./preset-list";
@@ -18,6 +20,8 @@ export function LookupScreen(): ReactNode {
   const page = useRef<ScrollView>(null);
   const [spot, setSpot] = useState<Spot | null>(null);
   const newSpot = useSetAtom(newSpotAtom);
+  const blockTaps = useSetAtom(blockTapsAtom);
+  const showOnMap = useShowOnMap();
 
   function read(point: Point): void {
     Keyboard.dismiss();
@@ -26,6 +30,7 @@ export function LookupScreen(): ReactNode {
   const form = useLookupForm(read, () => setSpot(null));
 
   function choosePreset(preset: Point): void {
+    blockTaps();
     form.fill(preset);
     read(preset);
     page.current?.scrollTo({ y: 0, animated: false });
@@ -38,7 +43,12 @@ export function LookupScreen(): ReactNode {
         {spot && (
           <Card style={styles.result}>
             <ReadingCard spot={spot}>
-              <ShowOnMapButton point={spot.point} />
+              <ActionButton
+                grow
+                icon="map-outline"
+                label={t("common.showOnMap")}
+                onPress={() => showOnMap(spot.point)}
+              />
             </ReadingCard>
           </Card>
         )}

@@ -11,7 +11,7 @@ import type { Spot } from "@/data/reading";
 import { useReading } from "@/hooks/reading/useReading";
 import { useGoTo } from "@/hooks/useGoTo";
 import { t } from "@/i18n";
-import { formatPoint } from "@/utils/format";
+import { formatHeight, formatPoint } from "@/utils/format";
 import { findAt } from "@/utils/geo/point-key";
 import { readingNotes } from "@/utils/reading";
 import { ActionButton } from "../action-button";
@@ -25,11 +25,13 @@ interface Props {
   spot: Spot;
   /** A control at the end of the top line. */
   corner?: ReactNode;
+  /** Only the top line is visible, so it also shows the elevation. */
+  isCollapsed?: boolean;
   /** Further buttons. */
   children?: ReactNode;
 }
 
-export function ReadingCard({ spot, corner, children }: Props): ReactNode {
+export function ReadingCard({ spot, corner, isCollapsed = false, children }: Props): ReactNode {
   const { state, favorite, retry } = useReading(spot);
   const goTo = useGoTo();
   const copy = useSetAtom(copyAtom);
@@ -38,6 +40,7 @@ export function ReadingCard({ spot, corner, children }: Props): ReactNode {
   const reading = state.status === "ok" ? state.reading : undefined;
   const name = (favorite ?? findAt(PRESETS, spot.point))?.name;
   const point = formatPoint(spot.point);
+  const title = [isCollapsed && reading && formatHeight(reading.elevationM), name].filter(Boolean).join(" · ");
 
   return (
     <View role="region" aria-label={t("reading.card")} style={styles.card}>
@@ -50,13 +53,13 @@ export function ReadingCard({ spot, corner, children }: Props): ReactNode {
           style={styles.place}
         >
           <>
-            {name !== undefined && (
-              <Text variant="titleMedium" numberOfLines={2}>
-                {name}
+            {title !== "" && (
+              <Text variant="titleMedium" numberOfLines={isCollapsed ? 1 : 2}>
+                {title}
               </Text>
             )}
             <View style={styles.point}>
-              <Text variant={name === undefined ? "titleMedium" : "bodyMedium"} style={styles.shrink}>
+              <Text variant={title === "" ? "titleMedium" : "bodyMedium"} style={styles.shrink}>
                 {point}
               </Text>
               <Icon name="content-copy" size={ICON.sm} />

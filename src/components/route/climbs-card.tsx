@@ -1,7 +1,6 @@
 import { useAtomValue, useSetAtom } from "jotai";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { askAtom } from "@/atoms/prompts";
 import { evenProfileAtom, unreadGroundAtom } from "@/atoms/route/measured";
 import { highlightAtom, toggleHighlightAtom } from "@/atoms/route/view";
 import { distanceUnitAtom } from "@/atoms/settings";
@@ -15,7 +14,6 @@ import { ActionButton } from "../action-button";
 import { Card } from "../card";
 import { Figure, FigureGrid } from "../figure";
 import { Icon } from "../icon";
-import { IconAction } from "../icon-action";
 import { ListRow } from "../list-row";
 import { Note } from "../typography";
 import { SlopeFigure } from "./slope-figure";
@@ -90,16 +88,9 @@ function Details({ even }: { even: EvenProfile }): ReactNode {
 
 export function ClimbsCard(): ReactNode {
   const even = useAtomValue(evenProfileAtom);
-  const ask = useSetAtom(askAtom);
   const [open, setOpen] = useState(false);
   if (!even) return null;
 
-  const explain = (): unknown =>
-    ask({
-      title: t("analysis.info.title"),
-      message: t("analysis.info.sentences", { returnObjects: true }).join("\n\n"),
-      answers: [],
-    });
   return (
     <Card style={styles.card}>
       <ListRow
@@ -107,7 +98,6 @@ export function ClimbsCard(): ReactNode {
         title={t("analysis.title")}
         expanded={open}
         onPress={() => setOpen(!open)}
-        trail={<IconAction icon="information-outline" label={t("analysis.info.title")} onPress={explain} />}
       />
       {open && <Details even={even} />}
     </Card>

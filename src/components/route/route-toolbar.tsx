@@ -1,19 +1,19 @@
-import { useAtom, useAtomValue, useSetAtom } from "jotai";
+import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { useTheme } from "react-native-paper";
 import { importGpxAtom } from "@/atoms/route/importing";
 import { nameAndSaveAtom } from "@/atoms/route/library";
 import { isRouteAtom } from "@/atoms/route/measured";
 import { placingAtom } from "@/atoms/route/view";
+import { startPlacingAtom } from "@/atoms/route/waypoint-actions";
 import { useExportMenu } from "@/hooks/route/useExportMenu";
 import { useOnce } from "@/hooks/useOnce";
 import { t } from "@/i18n";
-import { BAR, BarButton } from "../bar-button";
+import { BarButton } from "../bar-button";
+import { Toolbar } from "../toolbar";
 
 export function RouteToolbar(): ReactNode {
-  const { colors } = useTheme();
-  const [placing, setPlacing] = useAtom(placingAtom);
+  const placing = useAtomValue(placingAtom);
+  const startPlacing = useSetAtom(startPlacingAtom);
   const isRoute = useAtomValue(isRouteAtom);
   const nameAndSave = useSetAtom(nameAndSaveAtom);
   const [importGpx] = useOnce(useSetAtom(importGpxAtom));
@@ -21,22 +21,16 @@ export function RouteToolbar(): ReactNode {
   if (placing) return null;
 
   return (
-    <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
-      <View style={BAR}>
-        <BarButton
-          strong
-          icon="map-marker-plus"
-          label={t("route.placing.start")}
-          onPress={() => setPlacing({ kind: "drop" })}
-        />
-        <BarButton icon="content-save-outline" label={t("route.save")} disabled={!isRoute} onPress={nameAndSave} />
-        <BarButton icon="tray-arrow-down" label={t("route.import")} onPress={importGpx} />
-        <BarButton icon="export-variant" label={t("route.export")} disabled={!isRoute} onPress={chooseExport} />
-      </View>
-    </View>
+    <Toolbar>
+      <BarButton
+        strong
+        icon="map-marker-plus"
+        label={t("route.placing.start")}
+        onPress={() => startPlacing({ kind: "drop" })}
+      />
+      <BarButton icon="content-save-outline" label={t("route.save")} disabled={!isRoute} onPress={nameAndSave} />
+      <BarButton icon="tray-arrow-down" label={t("route.import")} onPress={importGpx} />
+      <BarButton icon="export-variant" label={t("route.export")} disabled={!isRoute} onPress={chooseExport} />
+    </Toolbar>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { borderBottomWidth: StyleSheet.hairlineWidth },
-});

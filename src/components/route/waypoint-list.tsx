@@ -3,7 +3,7 @@ import { useRef, type ReactNode } from "react";
 import { StyleSheet, View, type FlatList } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import ReorderableList from "react-native-reorderable-list";
-import { editAtom } from "@/atoms/route/editing";
+import { editAtom, editWithNoticeAtom } from "@/atoms/route/editing";
 import { isRouteAtom, profileAtom, waypointsAtom } from "@/atoms/route/measured";
 import { distanceUnitAtom } from "@/atoms/settings";
 import { SPACE } from "@/constants/layout";
@@ -24,17 +24,22 @@ import { WaypointRow } from "./waypoint-row";
 import { WhereaboutsCard } from "./whereabouts-card";
 
 function WaypointsHeading(): ReactNode {
-  const edit = useSetAtom(editAtom);
+  const applyEdit = useSetAtom(editWithNoticeAtom);
   if (!useAtomValue(isRouteAtom)) return null;
   return (
     <>
       <Row>
-        <ActionButton grow icon="swap-horizontal" label={t("route.waypoints.reverse")} onPress={() => edit(reverse)} />
+        <ActionButton
+          grow
+          icon="swap-horizontal"
+          label={t("route.waypoints.reverse")}
+          onPress={() => applyEdit(reverse, t("route.waypoints.reversed"))}
+        />
         <ActionButton
           grow
           icon="arrow-u-left-top"
           label={t("route.waypoints.outAndBack")}
-          onPress={() => edit(outAndBack)}
+          onPress={() => applyEdit(outAndBack, t("route.waypoints.returnAdded"))}
         />
       </Row>
       <RowGroup title={t("route.waypoints.title")} aside={t("route.waypoints.hint")} />

@@ -1,14 +1,14 @@
 import { useAtom, useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { Text, useTheme } from "react-native-paper";
 import { evenProfileAtom, profileAtom } from "@/atoms/route/measured";
 import { chosenPassAtom, userAtAtom, userFixAtom, whereaboutsAtom } from "@/atoms/route/view";
 import { distanceUnitAtom } from "@/atoms/settings";
 import { t } from "@/i18n";
 import { effortFrom } from "@/utils/analysis/figures";
-import { formatDistance, formatHeight } from "@/utils/format";
-import { describeAccuracy } from "@/utils/reading";
+import { formatDistance, formatHeight, formatTime } from "@/utils/format";
+import { APPROXIMATE_FROM_M, describeAccuracy } from "@/utils/reading";
 import { Card } from "../card";
 import { Choice } from "../choice";
 import { Figure, FigureGrid } from "../figure";
@@ -48,18 +48,26 @@ export function WhereaboutsCard(): ReactNode {
   const atM = useAtomValue(userAtAtom);
   const unit = useAtomValue(distanceUnitAtom);
   const [fix, setFix] = useAtom(userFixAtom);
-  if (!whereabouts) return null;
+  const { colors } = useTheme();
+  if (!whereabouts || !fix) return null;
 
+  const isImprecise = (fix.accuracyM ?? 0) > Math.max(APPROXIMATE_FROM_M, whereabouts.offRouteM);
+  const notes = [
+    t("analysis.where.time", { time: formatTime(fix.time) }),
+    fix.accuracyM && describeAccuracy(fix.accuracyM),
+  ];
   return (
-    <Card title={t("analysis.where.title")} aria-live="polite">
+    <Card title={t("analysis.where.title")} aria-live="polite" style={{ backgroundColor: colors.secondaryContainer }}>
       {atM === null ? (
         <Text variant="bodyLarge">
-          {t("analysis.where.off", { distance: formatDistance(whereabouts.offRouteM, unit) })}
+          {isImprecise
+            ? t("analysis.where.imprecise")
+            : t("analysis.where.off", { distance: formatDistance(whereabouts.offRouteM, unit) })}
         </Text>
       ) : (
         <WhatIsLeft atM={atM} passesM={whereabouts.passesM} />
       )}
-      {fix?.accuracyM ? <Note>{describeAccuracy(fix.accuracyM)}</Note> : null}
+      <Note>{notes.filter(Boolean).join(" · ")}</Note>
       <View style={styles.corner}>
         <IconAction icon="close" label={t("common.dismiss")} onPress={() => setFix(null)} />
       </View>

@@ -1,6 +1,6 @@
-import { useSetAtom } from "jotai";
+import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
-import { exportBackupAtom, restoreBackupAtom } from "@/atoms/backup";
+import { exportBackupAtom, isRestoringAtom, restoreBackupAtom } from "@/atoms/backup";
 import { useOnce } from "@/hooks/useOnce";
 import { t } from "@/i18n";
 import { Icon } from "../icon";
@@ -8,7 +8,8 @@ import { ListRow } from "../list-row";
 
 export function BackupRows(): ReactNode {
   const [exportBackup, isExporting] = useOnce(useSetAtom(exportBackupAtom));
-  const [restoreBackup, isRestoring] = useOnce(useSetAtom(restoreBackupAtom));
+  const [restoreBackup] = useOnce(useSetAtom(restoreBackupAtom));
+  const isRestoring = useAtomValue(isRestoringAtom);
   return (
     <>
       <ListRow

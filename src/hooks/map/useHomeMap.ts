@@ -25,7 +25,11 @@ export function useHomeMap(): HomeMap {
   const newSpot = useSetAtom(newSpotAtom);
   const remember = useSetAtom(rememberViewAtom);
   const locator = useLocate(useSetAtom(centerAndReadAtom));
-  const read = (point: Point): void => setSpot(newSpot(point));
+  function readPoint(point: Point): void {
+    // The card grows on the first reading and could cover the marker.
+    if (!spot) setMove({ kind: "center", point, zoom: view().zoom });
+    setSpot(newSpot(point));
+  }
 
   return {
     spot,
@@ -34,10 +38,10 @@ export function useHomeMap(): HomeMap {
       scene: stackScenes(markerScene("user", locator.fix), markerScene("reading", spot?.point)),
       initialView,
       move,
-      onPress: read,
+      onPress: readPoint,
       onViewChange: (next) => remember({ view: next }),
     },
-    readHere: () => read(view()),
+    readHere: () => readPoint(view()),
     zoomBy: (levels) => setMove(zoomedBy(view(), levels)),
   };
 }

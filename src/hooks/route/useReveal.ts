@@ -6,13 +6,7 @@ import { importProgressAtom } from "@/atoms/route/importing";
 import { highlightAtom, userFixAtom } from "@/atoms/route/view";
 import type { Waypoint } from "@/data/route";
 
-const ABOVE_CHART = 24;
-
-const SHOWN_AT_THE_TOP = [
-  atom((get) => get(draft.value).id),
-  atom((get) => get(importProgressAtom) !== null),
-  userFixAtom,
-];
+const SHOWN_AT_THE_TOP = [atom((get) => get(draft.value).id), atom((get) => get(importProgressAtom) !== null)];
 
 /** Scrolls the route's list to whatever has just changed out of sight. */
 export function useReveal(
@@ -23,13 +17,12 @@ export function useReveal(
   const store = useStore();
   useEffect(() => {
     function showChart(): void {
-      if (!store.get(highlightAtom) || !header.current) return;
-      chart.current?.measureLayout(header.current, (_left, top) =>
-        list.current?.scrollToOffset({ offset: top - ABOVE_CHART }),
-      );
+      if (!header.current) return;
+      chart.current?.measureLayout(header.current, (_left, top) => list.current?.scrollToOffset({ offset: top }));
     }
     const stops = [
-      store.sub(highlightAtom, showChart),
+      store.sub(highlightAtom, () => store.get(highlightAtom) && showChart()),
+      store.sub(userFixAtom, () => store.get(userFixAtom) && showChart()),
       ...SHOWN_AT_THE_TOP.map((each) =>
         store.sub(each, () => list.current?.scrollToOffset({ offset: 0, animated: false })),
       ),

@@ -3,22 +3,13 @@ import { useAtom, useAtomValue, useSetAtom, useStore } from "jotai";
 import { useEffect, useRef, useState } from "react";
 import { BackHandler, Platform } from "react-native";
 import { lastView } from "@/atoms/readings";
-import { editAtom } from "@/atoms/route/editing";
 import { profileAtom } from "@/atoms/route/measured";
-import {
-  needsFramingAtom,
-  placingAtom,
-  routeMoveAtom,
-  stopPlacingAtom,
-  userFixAtom,
-  type Placing,
-} from "@/atoms/route/view";
-import { waypointMenuAtom } from "@/atoms/route/waypoint-actions";
+import { needsFramingAtom, placingAtom, routeMoveAtom, userFixAtom, type Placing } from "@/atoms/route/view";
+import { placeWaypointAtom, stopPlacingAtom, waypointMenuAtom } from "@/atoms/route/waypoint-actions";
 import type { Point } from "@/data/geo";
 import type { MapViewProps } from "@/data/map";
 import { zoomedBy } from "@/utils/map/camera";
 import { frameRoute } from "@/utils/map/route-camera";
-import { append, insertAfter, move as moveWaypoint } from "@/utils/route/edits";
 import { useLocate, type Locator } from "../map/useLocate";
 
 export interface RouteMapControls {
@@ -65,23 +56,25 @@ export function useRouteMap(): RouteMapControls {
   }, [focused, placing, stopPlacing]);
 
   const locator = useLocate((fix) => {
-    store.set(userFixAtom, fix);
+    store.set(userFixAtom, { ...fix, time: new Date() });
     setMove(placing ? zoomedBy({ ...view.current, ...fix }, 0) : frameRoute(store.get(profileAtom), { also: fix }));
   });
 
-  function press(point: Point, markerId?: string): void {
-    if (placing?.kind === "drop") store.set(editAtom, append(point));
-    else if (placing) {
-      store.set(editAtom, (placing.kind === "move" ? moveWaypoint : insertAfter)(placing.id, point));
-      stopPlacing();
-    } else if (markerId) store.set(waypointMenuAtom, markerId);
+  // After a failed attempt, the previous position is no longer the current one.
+  useEffect(() => {
+    if (locator.problem) store.set(userFixAtom, null);
+  }, [locator.problem, store]);
+
+  function handlePress(point: Point, markerId?: string): void {
+    if (placing) store.set(placeWaypointAtom, placing, point);
+    else if (markerId) store.set(waypointMenuAtom, markerId);
   }
 
   return {
-    map: { initialView, move, onPress: press, onViewChange: (next) => void (view.current = next) },
+    map: { initialView, move, onPress: handlePress, onViewChange: (next) => void (view.current = next) },
     placing,
     stopPlacing,
-    placeAtCrosshair: () => press(view.current),
+    placeAtCrosshair: () => handlePress(view.current),
     zoomBy: (levels) => setMove(zoomedBy(view.current, levels)),
     showAll: () => store.set(needsFramingAtom, true),
     locator,

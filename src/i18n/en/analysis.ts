@@ -2,6 +2,7 @@ export const analysis = {
   title: "Climbs and walking time",
   ground: "Along the ground {{height}}",
   filtered: "Without jitter {{height}}",
+  sustainedGrade: "Over 100 m {{grade}}",
   measuring: "Reading the ground…",
   groundFailed: "The ground between the waypoints could not be read.",
   waypointsOnly: "These figures follow the waypoints alone, until the ground between them has been read.",
@@ -21,6 +22,8 @@ export const analysis = {
   where: {
     title: "Where you are",
     off: "You are {{distance}} from the route.",
+    imprecise: "Your position is too rough to place you on the route. Allow precise location, or try under open sky.",
+    time: "As of {{time}}",
     distanceLeft: "Distance left",
     ascentLeft: "Ascent left",
     which: "The route passes here more than once",

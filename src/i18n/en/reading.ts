@@ -4,6 +4,7 @@ export const reading = {
   spoken: "{{height}}, {{terrain}}",
   openWater: "Open water",
   depthUnknown: "Open water, depth unknown",
+  beyondMap: "Beyond the map, which ends at 85°",
   published: "Published height {{height}}",
   difference: "{{rise}} from the previous reading",
   accuracy: "Your position, to within {{distance}}",

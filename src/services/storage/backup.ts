@@ -1,7 +1,8 @@
 import { z } from "zod";
 import type { Favorite } from "@/data/favorite";
 import type { Route } from "@/data/route";
-import type { Settings } from "@/data/settings";
+import { PREFERENCE_KEYS, type Settings } from "@/data/settings";
+import { pointKey } from "@/utils/geo/point-key";
 import type { AppStorage } from "./index";
 import { FORMAT_VERSION, UNREADABLE, type Contents, type Opened } from "./records";
 import { favoriteSchema, routeSchema, settingsSchema } from "./schemas";
@@ -26,7 +27,7 @@ export type BackupError = "notBackup" | "newerVersion" | "corrupt";
 export interface RestorePlan {
   favorites: Favorite[];
   routes: Route[];
-  preferences: Backup["preferences"] | null;
+  preferences: Partial<Settings> | null;
 }
 
 /** `unreadable` counts the stored records that could not be included. */
@@ -59,14 +60,12 @@ export function parseBackup(text: string): Backup | BackupError {
   return backupSchema.safeParse(json).data ?? "corrupt";
 }
 
-interface Timestamped {
-  updatedAt: string | null;
+/** An undefined timestamp is older than any other. */
+function isNewer(timestamp: string | undefined, other: string | undefined): boolean {
+  return timestamp !== undefined && (other === undefined || Date.parse(timestamp) > Date.parse(other));
 }
 
-const getTimestamp = ({ updatedAt }: Timestamped): number => (updatedAt === null ? -Infinity : Date.parse(updatedAt));
-const isNewer = (record: Timestamped, other: Timestamped): boolean => getTimestamp(record) > getTimestamp(other);
-
-async function selectRecordsToRestore<T extends Timestamped & { id: string }>(
+async function selectRecordsToRestore<T extends { id: string; updatedAt: string }>(
   records: T[],
   readStored: (id: string) => Promise<Opened<T>>,
 ): Promise<T[]> {
@@ -79,20 +78,36 @@ async function selectRecordsToRestore<T extends Timestamped & { id: string }>(
       id = `${record.id}+${copyNumber}`;
       stored = await readStored(id);
     }
-    if (stored === null || isNewer(record, stored)) selected.push({ ...record, id });
+    if (stored === null || isNewer(record.updatedAt, stored.updatedAt)) selected.push({ ...record, id });
   }
   return selected;
+}
+
+/** A point has at most one favorite, so a stored favorite with another id takes precedence. */
+async function selectFavoritesToRestore({ favorites }: Backup, storage: AppStorage): Promise<Favorite[]> {
+  const stored = await storage.favorites.list();
+  const idsByPoint = new Map(stored.value.map((favorite) => [pointKey(favorite), favorite.id]));
+  const candidates = await selectRecordsToRestore(favorites, storage.favorites.read);
+  return candidates.filter((favorite) => [undefined, favorite.id].includes(idsByPoint.get(pointKey(favorite))));
+}
+
+function selectPreferencesToRestore({ preferences }: Backup, settings: Settings): Partial<Settings> | null {
+  const newerKeys = PREFERENCE_KEYS.filter((key) => isNewer(preferences.updatedAt[key], settings.updatedAt[key]));
+  if (newerKeys.length === 0) return null;
+  const updatedAt = { ...settings.updatedAt };
+  for (const key of newerKeys) updatedAt[key] = preferences.updatedAt[key];
+  return { ...Object.fromEntries(newerKeys.map((key) => [key, preferences[key]])), updatedAt };
 }
 
 /** Compares `backup` with `storage` and `settings` by id and `updatedAt`. Writes nothing. */
 export async function planRestore(backup: Backup, storage: AppStorage, settings: Settings): Promise<RestorePlan> {
   const routes = await selectRecordsToRestore(backup.routes, storage.routes.read);
   return {
-    favorites: await selectRecordsToRestore(backup.favorites, storage.favorites.read),
+    favorites: await selectFavoritesToRestore(backup, storage),
     routes: routes.map((route) => ({
       ...route,
       waypoints: route.waypoints.map((waypoint) => ({ ...waypoint, routeId: route.id })),
     })),
-    preferences: isNewer(backup.preferences, settings) ? backup.preferences : null,
+    preferences: selectPreferencesToRestore(backup, settings),
   };
 }

@@ -4,7 +4,7 @@ import type { Favorite } from "@/data/favorite";
 import type { LastView } from "@/data/map";
 import { TERRAIN_TYPES } from "@/data/reading";
 import { FETCH_STATUSES, ROUTE_SOURCES, type Draft, type Route, type RouteCard } from "@/data/route";
-import { APPEARANCES, DISTANCE_UNITS, type Settings } from "@/data/settings";
+import { APPEARANCES, DISTANCE_UNITS, PREFERENCE_KEYS, type Settings } from "@/data/settings";
 import { ADDRESS_SCHEMAS } from "@/utils/address";
 import { ENCODED_TRACK } from "@/utils/route/track-codec";
 
@@ -20,11 +20,12 @@ export const settingsSchema = z.object({
   appearance: z.enum(APPEARANCES),
   elevationUrl: ADDRESS_SCHEMAS.elevationUrl.nullable(),
   overlayUrl: ADDRESS_SCHEMAS.overlayUrl.nullable(),
-  updatedAt: moment.nullable(),
+  updatedAt: z.partialRecord(z.enum(PREFERENCE_KEYS), moment),
 }) satisfies z.ZodType<Settings>;
 
 export const lastViewSchema: z.ZodType<LastView> = z.object({
   view: z.object({ ...point, zoom: z.number() }),
+  accuracyM: z.number().nullish(),
   reading: z
     .object({
       id,

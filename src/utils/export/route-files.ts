@@ -18,11 +18,14 @@ interface Exported {
   unit: DistanceUnit;
 }
 
+/** Seven decimals resolve about a centimeter. */
+const formatDegrees = (degrees: number): string => plainNumber(degrees, 7);
+
 function rowsOf(waypoints: Waypoint[]): string[][] {
   return waypoints.map(({ lat, lon, elevationM }, i) => [
     String(i + 1),
-    plainNumber(lat),
-    plainNumber(lon),
+    formatDegrees(lat),
+    formatDegrees(lon),
     elevationM === null ? "" : plainNumber(elevationM),
   ]);
 }
@@ -55,7 +58,7 @@ function gpx({ name, waypoints, profile }: Exported): string {
   const names = new Map(waypoints.map((waypoint, i) => [waypointAt[i], waypoint.name && nameElement(waypoint.name)]));
   const points = Array.from(lat, (latitude, i) => {
     // The schema's longitudes stop short of 180, which is the same meridian as -180.
-    const place = `lat="${plainNumber(latitude)}" lon="${plainNumber(lon[i] === 180 ? -180 : lon[i])}"`;
+    const place = `lat="${formatDegrees(latitude)}" lon="${formatDegrees(lon[i]).replace(/^180$/, "-180")}"`;
     const height = Number.isNaN(elevationM[i]) ? "" : `<ele>${plainNumber(elevationM[i])}</ele>`;
     return `${gap[i] ? "</trkseg>\n<trkseg>\n" : ""}<trkpt ${place}>${height}${names.get(i) ?? ""}</trkpt>`;
   });

@@ -6,7 +6,7 @@ import type { Profile, Stretch, Waypoint } from "@/data/route";
 import { dotPaint, geoJson, pointFeature } from "./layers";
 import { routeLines } from "./route-lines";
 
-/** With more waypoints than this, only the ends are numbered, and the rest are small dots that show close up. */
+/** With more waypoints than this, only enough are numbered to show the direction. The rest are small dots. */
 const MOST_NUMBERED = 40;
 const SMALL_DOTS_FROM_ZOOM = 14;
 
@@ -59,13 +59,13 @@ export function highlightScene(profile: Profile, stretch: Stretch | null): MapSc
 
 /** Goes above `touchScene`, whose points it draws. */
 export function waypointScene(waypoints: readonly Waypoint[]): MapScene {
-  const numbered = geoJson(
-    waypoints.flatMap((waypoint, i) =>
-      waypoints.length <= MOST_NUMBERED || i === 0 || i === waypoints.length - 1
-        ? pointFeature(waypoint, { number: String(i + 1) })
-        : [],
-    ),
-  );
+  const count = waypoints.length;
+  const interval = count <= MOST_NUMBERED ? 1 : Math.ceil(count / 40) * 10;
+  const features = waypoints.flatMap((waypoint, index) => {
+    const number = index + 1;
+    return number === 1 || number === count || number % interval === 0 ? pointFeature(waypoint, { number }) : [];
+  });
+  const numbered = geoJson(features);
   return {
     // The numbers have a source of their own, so that a font that cannot be had offline does not hold the dots back.
     sources: { "spot-waypoints": numbered, "spot-numbers": numbered },
@@ -77,13 +77,21 @@ export function waypointScene(waypoints: readonly Waypoint[]): MapScene {
         minzoom: SMALL_DOTS_FROM_ZOOM,
         paint: dotPaint(MAP_COLORS.marker, 3),
       },
-      { id: "spot-waypoints", type: "circle", source: "spot-waypoints", paint: dotPaint(MAP_COLORS.marker, 10) },
+      {
+        id: "spot-waypoints",
+        type: "circle",
+        source: "spot-waypoints",
+        // Where markers overlap, as at the start of a loop, the lower number is on top.
+        layout: { "circle-sort-key": ["-", ["get", "number"]] },
+        paint: dotPaint(MAP_COLORS.marker, 10),
+      },
       {
         id: "spot-numbers",
         type: "symbol",
         source: "spot-numbers",
         layout: {
-          "text-field": ["get", "number"],
+          "text-field": ["to-string", ["get", "number"]],
+          "symbol-sort-key": ["get", "number"],
           "text-font": ["Noto Sans Bold"],
           "text-size": 10,
           "text-padding": 1,

@@ -2,6 +2,7 @@ import { AppDriver } from "../../../../test/support/app-driver";
 import { flushPromises } from "../../../../test/support/async";
 import { newDraft } from "../draft";
 import { deleteRouteAtom, openDraftAtom, renameRouteAtom } from "../library";
+import { chosenPassAtom, userFixAtom } from "../view";
 
 let app;
 beforeEach(async () => {
@@ -68,4 +69,22 @@ test("deleting a route keeps a draft that has unsaved changes", async () => {
   await app.dispatch(deleteRouteAtom, (await app.listRoutes())[0]);
   await app.answerQuestion("delete");
   expect(app.draft.waypoints).toHaveLength(3);
+});
+
+test("saving changes under a new name keeps the original route", async () => {
+  await app.saveRoute("Ridge");
+  await app.addWaypoints(46.008);
+  await app.saveRoute("Longer ridge");
+  expect(await app.listRoutes()).toMatchObject([
+    { name: "Ridge", ascentM: 5 },
+    { name: "Longer ridge", ascentM: 8 },
+  ]);
+});
+
+test("opening another route resets the position and the chosen direction", async () => {
+  app.store.set(userFixAtom, { lat: 46, lon: 8, accuracyM: 5, time: new Date() });
+  app.store.set(chosenPassAtom, 1);
+  await app.saveRoute("Ridge");
+  await app.dispatch(openDraftAtom, newDraft());
+  expect([app.store.get(userFixAtom), app.store.get(chosenPassAtom)]).toEqual([null, 0]);
 });
