@@ -3,6 +3,7 @@ import "maplibre-gl/dist/maplibre-gl.css";
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { DEFAULT_ADDRESSES } from "@/constants/addresses";
 import { TOUCH_LAYER, type CameraMove, type MapScene, type MapViewProps, type SceneSource } from "@/data/map";
+import { pointKey } from "@/utils/geo/point-key";
 import { CAMERA_MOVE_MS, centerOf, touchedMarker, ZOOM_RANGE } from "@/utils/map/camera";
 import { coastlineStyle } from "@/utils/map/coastline-style";
 import { isOn } from "../switches";
@@ -66,9 +67,12 @@ export function BrowserMapView({ scene, initialView, move, label, onPress, onVie
         : [];
       press({ lat, lon }, touchedMarker({ lat, lon }, markers));
     });
-    created.on("moveend", () =>
-      settle({ lat: created.getCenter().lat, lon: created.getCenter().lng, zoom: created.getZoom() }),
-    );
+    created.on("moveend", () => {
+      const view = { lat: created.getCenter().lat, lon: created.getCenter().lng, zoom: created.getZoom() };
+      // Exposes the camera position to browser tests, which cannot read it from the canvas.
+      created.getContainer().dataset.center = pointKey(view);
+      settle(view);
+    });
     return () => created.remove();
   }, [start]);
 

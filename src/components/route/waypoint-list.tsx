@@ -21,7 +21,6 @@ import { ClimbsCard } from "./climbs-card";
 import { RouteStatus } from "./route-status";
 import { SummaryCard } from "./summary-card";
 import { WaypointRow } from "./waypoint-row";
-import { WhereaboutsCard } from "./whereabouts-card";
 
 function WaypointsHeading(): ReactNode {
   const applyEdit = useSetAtom(editWithNoticeAtom);
@@ -80,7 +79,6 @@ export function WaypointList(): ReactNode {
       ListHeaderComponent={
         <View ref={header} collapsable={false} style={styles.header}>
           <RouteStatus />
-          <WhereaboutsCard />
           <SummaryCard chartRef={chart} />
           <ClimbsCard />
           <WaypointsHeading />
