@@ -43,7 +43,9 @@ test("4. Map tap", async ({ page }) => {
   await page.goto("/");
   await page.getByRole("region", { name: "Map" }).click({ position: { x: 150, y: 350 } });
   await expect(getReadingCard(page)).toContainText(/4\d\.\d{5}, \d\.\d{5}/);
-  await expect(getReadingCard(page).getByRole("status")).toHaveAccessibleName(/^[\d,]+\sm, (Mountains|High mountains)$/);
+  await expect(getReadingCard(page).getByRole("status")).toHaveAccessibleName(
+    /^[\d,]+\sm, (Mountains|High mountains)$/,
+  );
 });
 
 test("5. Location denied", async ({ page }) => {
