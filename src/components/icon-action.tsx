@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { IconButton } from "react-native-paper";
-import { ICON, TOUCH_TARGET } from "@/constants/layout";
+import { TouchableRipple, useTheme } from "react-native-paper";
+import { TOUCH_TARGET } from "@/constants/layout";
 import type { Action, IconName } from "@/data/prompts";
+import { Icon } from "./icon";
 
 interface Props extends Action {
   icon: IconName;
@@ -10,20 +11,29 @@ interface Props extends Action {
   disabled?: boolean;
 }
 
+/** Not Paper's IconButton, whose animated Surface is too slow to render in every list row. */
 export function IconAction({ icon, label, onPress, color, disabled }: Props): ReactNode {
+  const { colors } = useTheme();
   return (
-    <IconButton
-      icon={icon}
-      size={ICON.md}
-      iconColor={color}
+    <TouchableRipple
+      role="button"
+      aria-label={label}
+      borderless
       disabled={disabled}
       onPress={() => onPress()}
-      accessibilityLabel={label}
       style={styles.button}
-    />
+    >
+      <Icon name={icon} color={disabled ? colors.onSurfaceDisabled : color} />
+    </TouchableRipple>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: TOUCH_TARGET / 2, margin: 0 },
+  button: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    borderRadius: TOUCH_TARGET / 2,
+    alignItems: "center",
+    justifyContent: "center",
+  },
 });

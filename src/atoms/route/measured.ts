@@ -7,6 +7,7 @@ import { draft } from "./draft";
 // Each of these is worked out once for a change of the draft, however many parts of the screen use it.
 
 export const waypointsAtom = atom((get) => get(draft.value).waypoints);
+export const waypointIndexesAtom = atom((get) => new Map(get(waypointsAtom).map(({ id }, index) => [id, index])));
 export const isRouteAtom = atom((get) => get(waypointsAtom).length >= 2);
 const groundHeightsAtom = atom((get) => get(draft.value).ground);
 

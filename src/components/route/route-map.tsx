@@ -1,5 +1,5 @@
 import { useAtomValue } from "jotai";
-import { useMemo, type ReactNode } from "react";
+import { useDeferredValue, useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text, useTheme } from "react-native-paper";
 import { profileAtom, waypointsAtom } from "@/atoms/route/measured";
@@ -8,7 +8,7 @@ import { SPACE } from "@/constants/layout";
 import { useRouteMap, type RouteMapControls } from "@/hooks/route/useRouteMap";
 import { t } from "@/i18n";
 import { markerScene, stackScenes, touchScene } from "@/utils/map/layers";
-import { highlightScene, routeScene, waypointScene } from "@/utils/map/route-scene";
+import { highlightScene, buildRouteScene, waypointScene } from "@/utils/map/route-scene";
 import { pointAt } from "@/utils/route/along";
 import { ActionButton } from "../action-button";
 import { AppMap } from "../map/app-map";
@@ -24,15 +24,16 @@ import {
 } from "../map/map-controls";
 
 function RouteOnMap(props: RouteMapControls["map"]): ReactNode {
-  const waypoints = useAtomValue(waypointsAtom);
-  const profile = useAtomValue(profileAtom);
+  // Deferred, so that serializing the route for the map does not delay the summary and the list.
+  const waypoints = useDeferredValue(useAtomValue(waypointsAtom));
+  const profile = useDeferredValue(useAtomValue(profileAtom));
   const highlight = useAtomValue(highlightAtom);
   const chosenId = useAtomValue(chosenWaypointAtom);
   const fix = useAtomValue(userFixAtom);
   const cursor = useAtomValue(cursorAtom);
 
   // Kept apart, so that a scrub hands the map one new point and not the whole route again.
-  const line = useMemo(() => routeScene(profile), [profile]);
+  const line = useMemo(() => buildRouteScene(waypoints, profile), [waypoints, profile]);
   const dots = useMemo(() => stackScenes(touchScene(waypoints), waypointScene(waypoints)), [waypoints]);
   const still = useMemo(
     () =>

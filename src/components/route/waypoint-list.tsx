@@ -4,15 +4,12 @@ import { StyleSheet, View, type FlatList } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import ReorderableList from "react-native-reorderable-list";
 import { editAtom, editWithNoticeAtom } from "@/atoms/route/editing";
-import { isRouteAtom, profileAtom, waypointsAtom } from "@/atoms/route/measured";
-import { distanceUnitAtom } from "@/atoms/settings";
+import { isRouteAtom, waypointsAtom } from "@/atoms/route/measured";
 import { SPACE } from "@/constants/layout";
 import type { Waypoint } from "@/data/route";
 import { useReveal } from "@/hooks/route/useReveal";
 import { t } from "@/i18n";
-import { formatDistance } from "@/utils/format";
 import { outAndBack, reorder, reverse } from "@/utils/route/edits";
-import { waypointDistance } from "@/utils/route/measure";
 import { ActionButton } from "../action-button";
 import { Row } from "../row";
 import { RowGroup } from "../row-group";
@@ -49,8 +46,6 @@ function WaypointsHeading(): ReactNode {
 /** Everything under the map, as one virtualised list. */
 export function WaypointList(): ReactNode {
   const waypoints = useAtomValue(waypointsAtom);
-  const profile = useAtomValue(profileAtom);
-  const unit = useAtomValue(distanceUnitAtom);
   const edit = useSetAtom(editAtom);
   const list = useRef<FlatList<Waypoint>>(null);
   const header = useRef<View>(null);
@@ -62,18 +57,12 @@ export function WaypointList(): ReactNode {
       ref={list}
       data={waypoints}
       keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => (
-        <WaypointRow
-          waypoint={item}
-          number={index + 1}
-          distance={formatDistance(waypointDistance(profile, index), unit)}
-        />
-      )}
+      renderItem={({ item }) => <WaypointRow id={item.id} />}
       onReorder={({ from, to }) => edit(reorder(waypoints[from].id, to))}
       // A sideways drag is left to the rows and the chart.
       panGesture={Gesture.Pan().activeOffsetY([-8, 8])}
-      initialNumToRender={5}
-      maxToRenderPerBatch={4}
+      initialNumToRender={3}
+      maxToRenderPerBatch={2}
       windowSize={3}
       contentContainerStyle={PAGE}
       ListHeaderComponent={

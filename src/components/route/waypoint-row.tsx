@@ -4,12 +4,14 @@ import { Pressable, StyleSheet, View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import { useTheme } from "react-native-paper";
 import { useReorderableDrag } from "react-native-reorderable-list";
+import { profileAtom, waypointIndexesAtom, waypointsAtom } from "@/atoms/route/measured";
 import { chosenWaypointAtom } from "@/atoms/route/view";
 import { deleteWaypointAtom, showWaypointAtom, waypointMenuAtom } from "@/atoms/route/waypoint-actions";
+import { distanceUnitAtom } from "@/atoms/settings";
 import { CORNER, SPACE, TOUCH_TARGET } from "@/constants/layout";
-import type { Waypoint } from "@/data/route";
 import { t } from "@/i18n";
-import { formatHeight, formatPoint } from "@/utils/format";
+import { formatDistance, formatHeight, formatPoint } from "@/utils/format";
+import { waypointDistance } from "@/utils/route/measure";
 import { Icon } from "../icon";
 import { IconAction } from "../icon-action";
 import { ListRow } from "../list-row";
@@ -17,7 +19,7 @@ import { NumberBadge } from "../number-badge";
 
 const SWIPE_TO_DELETE = 110;
 
-function Bin(): ReactNode {
+function DeleteBackground(): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={[styles.bin, { backgroundColor: colors.error }]}>
@@ -26,51 +28,62 @@ function Bin(): ReactNode {
   );
 }
 
-interface Props {
-  waypoint: Waypoint;
-  number: number;
-  /** From the start, ready to show. */
-  distance: string;
+/** Hidden from screen readers, which reorder through the waypoint's menu. */
+function DragHandle(): ReactNode {
+  const startDrag = useReorderableDrag();
+  return (
+    <Pressable onPressIn={startDrag} aria-hidden tabIndex={-1} testID="drag-handle" style={styles.handle}>
+      <Icon name="drag-horizontal-variant" />
+    </Pressable>
+  );
 }
 
-export const WaypointRow = memo(function WaypointRow({ waypoint, number, distance }: Props): ReactNode {
-  const { id, name, elevationM, fetchStatus } = waypoint;
-  const drag = useReorderableDrag();
-  const show = useSetAtom(showWaypointAtom);
+function WaypointContent({ id }: { id: string }): ReactNode {
+  const waypoints = useAtomValue(waypointsAtom);
+  const profile = useAtomValue(profileAtom);
+  const unit = useAtomValue(distanceUnitAtom);
+  const index = useAtomValue(waypointIndexesAtom).get(id);
+  const isSelected = useAtomValue(chosenWaypointAtom) === id;
+  const showWaypoint = useSetAtom(showWaypointAtom);
   const openMenu = useSetAtom(waypointMenuAtom);
-  const remove = useSetAtom(deleteWaypointAtom);
-  const selected = useAtomValue(chosenWaypointAtom) === id;
-  const label = t("route.waypoints.one", { number });
-  const height = elevationM === null ? t(`reading.missing.${fetchStatus}`) : formatHeight(elevationM);
+  if (index === undefined) return null;
 
+  const { name, elevationM, fetchStatus } = waypoints[index];
+  const label = t("route.waypoints.one", { number: index + 1 });
+  const elevation = elevationM === null ? t(`reading.missing.${fetchStatus}`) : formatHeight(elevationM);
+  return (
+    <ListRow
+      lead={<NumberBadge number={index + 1} />}
+      spokenLead={label}
+      title={`${elevation} · ${formatDistance(waypointDistance(profile, index), unit)}`}
+      note={name ?? formatPoint(waypoints[index])}
+      selected={isSelected}
+      onPress={() => showWaypoint(id)}
+      trail={
+        <>
+          <IconAction
+            icon="dots-vertical"
+            label={t("common.optionsFor", { name: label })}
+            onPress={() => openMenu(id)}
+          />
+          <DragHandle />
+        </>
+      }
+    />
+  );
+}
+
+/** Takes only `id`, so an edit that renumbers the rows does not re-render their gesture handlers. */
+export const WaypointRow = memo(function WaypointRow({ id }: { id: string }): ReactNode {
+  const deleteWaypoint = useSetAtom(deleteWaypointAtom);
   return (
     <Swipeable
-      renderRightActions={() => <Bin />}
+      renderRightActions={() => <DeleteBackground />}
       rightThreshold={SWIPE_TO_DELETE}
-      onSwipeableWillOpen={() => remove(id)}
+      onSwipeableWillOpen={() => deleteWaypoint(id)}
       containerStyle={styles.row}
     >
-      <ListRow
-        lead={<NumberBadge number={number} />}
-        spokenLead={label}
-        title={`${height} · ${distance}`}
-        note={name ?? formatPoint(waypoint)}
-        selected={selected}
-        onPress={() => show(id)}
-        trail={
-          <>
-            <IconAction
-              icon="dots-vertical"
-              label={t("common.optionsFor", { name: label })}
-              onPress={() => openMenu(id)}
-            />
-            {/* The menu moves a waypoint for those who cannot drag. */}
-            <Pressable onPressIn={drag} aria-hidden tabIndex={-1} testID="drag-handle" style={styles.handle}>
-              <Icon name="drag-horizontal-variant" />
-            </Pressable>
-          </>
-        }
-      />
+      <WaypointContent id={id} />
     </Swipeable>
   );
 });

@@ -3,7 +3,7 @@ import type { CameraMove } from "@/data/map";
 import type { Profile, Stretch } from "@/data/route";
 import { wrapLongitude } from "../geo/sphere";
 import { latitudeOnMap } from "./camera";
-import { routeLines } from "./route-lines";
+import { buildRouteLines } from "./route-lines";
 
 const PADDING = 44;
 const SINGLE_POINT_ZOOM = 12;
@@ -15,7 +15,7 @@ export function frameRoute(
   profile: Profile,
   { stretch, also }: { stretch?: Stretch | null; also?: Point } = {},
 ): CameraMove | null {
-  const positions = routeLines(profile, stretch).travelled.flat();
+  const positions = buildRouteLines(profile, stretch).travelled.flat();
   const startLon = positions.at(0)?.[0] ?? 0;
   if (also) positions.push([startLon + wrapLongitude(also.lon - startLon), also.lat]);
   if (positions.length === 0) return null;

@@ -12,8 +12,8 @@ export interface RouteLines {
   jumps: Position[][];
 }
 
-/** A route, or a stretch of it, as lines whose longitudes run on past 180 rather than back across the map. */
-export function routeLines(profile: Profile, stretch?: Stretch | null): RouteLines {
+/** Converts `profile`, or its `stretch`, to lines with unwrapped longitudes. Skips points whose `vertexMask` is 0. */
+export function buildRouteLines(profile: Profile, stretch?: Stretch | null, vertexMask?: Uint8Array): RouteLines {
   const { lat, lon, gap, distanceM } = profile;
   if (lat.length === 0) return { travelled: [], jumps: [] };
   const start = stretch ? pointAt(profile, stretch.fromM) : pointOf(profile, 0);
@@ -33,6 +33,7 @@ export function routeLines(profile: Profile, stretch?: Stretch | null): RouteLin
   let atM = stretch?.fromM ?? 0;
   const endM = stretch?.toM ?? Infinity;
   for (let i = stretch ? indexAt(distanceM, atM) + 1 : 1; i < lat.length && atM < endM; atM = distanceM[i++]) {
+    if (vertexMask?.[i] === 0) continue;
     if (gap[i]) lines.jumps.push((line = [last]));
     goTo(distanceM[i] > endM ? pointAt(profile, endM) : { lat: lat[i], lon: lon[i] }, distanceM[i] - atM);
     if (gap[i]) lines.travelled.push((line = [last]));

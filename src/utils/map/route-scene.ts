@@ -4,7 +4,8 @@ import { MAP_COLORS } from "@/constants/map-colors";
 import { TOUCH_LAYER, type MapScene, type SceneLayer } from "@/data/map";
 import type { Profile, Stretch, Waypoint } from "@/data/route";
 import { dotPaint, geoJson, pointFeature } from "./layers";
-import { routeLines } from "./route-lines";
+import { buildVertexMask } from "./line-vertices";
+import { buildRouteLines } from "./route-lines";
 
 /** With more waypoints than this, only enough are numbered to show the direction. The rest are small dots. */
 const MOST_NUMBERED = 40;
@@ -33,7 +34,7 @@ function lineScene(
   source: string,
   color: string,
   width: number,
-  { travelled, jumps }: ReturnType<typeof routeLines>,
+  { travelled, jumps }: ReturnType<typeof buildRouteLines>,
 ): MapScene {
   return {
     sources: { [source]: geoJson([...lineFeatures(travelled, false), ...lineFeatures(jumps, true)]) },
@@ -45,15 +46,15 @@ function lineScene(
   };
 }
 
-export const routeScene = (profile: Profile): MapScene =>
-  lineScene("spot-route", MAP_COLORS.marker, 3, routeLines(profile));
+export const buildRouteScene = (waypoints: readonly Waypoint[], profile: Profile): MapScene =>
+  lineScene("spot-route", MAP_COLORS.marker, 3, buildRouteLines(profile, null, buildVertexMask(waypoints, profile)));
 
 export function highlightScene(profile: Profile, stretch: Stretch | null): MapScene {
   return lineScene(
     "spot-highlight",
     MAP_COLORS.selection,
     5,
-    stretch ? routeLines(profile, stretch) : { travelled: [], jumps: [] },
+    stretch ? buildRouteLines(profile, stretch) : { travelled: [], jumps: [] },
   );
 }
 

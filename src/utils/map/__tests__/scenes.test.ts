@@ -1,12 +1,13 @@
 import { validateStyleMin } from "@maplibre/maplibre-gl-style-spec";
 import { DEFAULT_ADDRESSES } from "@/constants/addresses";
+import { withLeg } from "@/utils/route/legs";
 import { measureRoute } from "@/utils/route/measure";
 import { createWaypoints } from "../../../../test/support/routes";
 import { coastlineStyle } from "../coastline-style";
 import { markerScene, overlayScene, stackScenes, touchScene } from "../layers";
 import { frameRoute } from "../route-camera";
-import { routeLines } from "../route-lines";
-import { highlightScene, routeScene, waypointScene } from "../route-scene";
+import { buildRouteLines } from "../route-lines";
+import { highlightScene, buildRouteScene, waypointScene } from "../route-scene";
 
 const WAYPOINTS = createWaypoints([
   { lat: -16.8, lon: 179.875, elevationM: 10 },
@@ -18,7 +19,7 @@ const PROFILE = measureRoute(WAYPOINTS);
 test("every source and layer conforms to the MapLibre style specification", () => {
   const scene = stackScenes(
     overlayScene(DEFAULT_ADDRESSES.overlay, true),
-    routeScene(PROFILE),
+    buildRouteScene(WAYPOINTS, PROFILE),
     highlightScene(PROFILE, { fromM: 0, toM: 100 }),
     touchScene(WAYPOINTS),
     waypointScene(WAYPOINTS),
@@ -32,11 +33,11 @@ test("the offline base map conforms to the MapLibre style specification", () => 
 });
 
 test("a line crosses the antimeridian the short way", () => {
-  expect(routeLines(PROFILE).travelled[0].map(([lon]) => lon)).toEqual([179.875, 180.125]);
+  expect(buildRouteLines(PROFILE).travelled[0].map(([lon]) => lon)).toEqual([179.875, 180.125]);
 });
 
 test("a segment gap is a separate line", () => {
-  expect(routeLines(PROFILE).jumps).toEqual([
+  expect(buildRouteLines(PROFILE).jumps).toEqual([
     [
       [180.125, -16.8],
       [180.25, -16.9],
@@ -50,5 +51,27 @@ test("camera bounds cross the antimeridian the short way", () => {
 });
 
 test("a one-waypoint route has no line feature", () => {
-  expect(routeScene(measureRoute(WAYPOINTS.slice(0, 1))).sources["spot-route"].data.features).toEqual([]);
+  const waypoints = WAYPOINTS.slice(0, 1);
+  expect(buildRouteScene(waypoints, measureRoute(waypoints)).sources["spot-route"].data.features).toEqual([]);
+});
+
+test("a track's line keeps its corners and omits collinear points", () => {
+  const trackPoints = [
+    [46.001, 8],
+    [46.002, 8],
+    [46.002, 8.001],
+  ].map(([lat, lon]) => ({ lat, lon, elevationM: 1, gap: false }));
+  const [start, end] = createWaypoints([
+    { lat: 46, lon: 8 },
+    { lat: 46.002, lon: 8.002 },
+  ]);
+  const waypoints = [start, withLeg(end, trackPoints, false)];
+  const [line] = buildRouteScene(waypoints, measureRoute(waypoints)).sources["spot-route"].data.features;
+  expect(line.geometry.coordinates).toEqual([
+    [
+      [8, 46],
+      [8, 46.002],
+      [8.002, 46.002],
+    ],
+  ]);
 });
