@@ -11,6 +11,7 @@ export const coordinates = {
   link: "No coordinates can be read from this link. Open it, and copy them from there",
   columns: "The latitude or longitude column holds no number",
   overLimit: "This text is longer than the limit of {{limit}} MB",
+  summaryRow: "This looks like a total. If it is a point, give it another name",
   multiplePoints: "This line holds several points. Put one on each line",
   ambiguousMinutes: "Add ° after the degrees, or a comma between latitude and longitude",
   tooLong: "This line is too long. Put one point on each line",

@@ -22,6 +22,7 @@ const FORMS: Form[] = [
 /** Too large to be a slip of the finger: metres on a grid. */
 const PROJECTED = 1000;
 const ONLY_COMPASS_WORDS = /^(?:[\s,;°]*\b(?:north|south|east|west|[NSEWO])\b)+[\s,;]*$/i;
+const SUMMARY_ROW_NAME = /^(?:(?:grand |sub)?totals?|sum|average|mean):?$/i;
 const SOUTH_OR_WEST = /\b[swo]/i;
 
 export type LineResult = Pair | (Refusal & Pick<Pair, "swapped">);
@@ -32,7 +33,8 @@ export function rangeProblem({ lat, lon }: Point): Problem | null {
   return Math.abs(lon) > 180 ? "lonRange" : null;
 }
 
-export function checkRange(pair: Pair): LineResult {
+export function validatePair(pair: Pair): LineResult {
+  if (SUMMARY_ROW_NAME.test(pair.name ?? "")) return { problem: "summaryRow" };
   const problem = rangeProblem(pair);
   if (!problem) return pair;
   const { lat, lon, swapped } = pair;
@@ -82,5 +84,5 @@ export function readLine(text: string, hint?: HeaderHint): LineResult {
   if (before.trimEnd().endsWith("−")) return { problem: "unclear" };
 
   const name = tidyName(found.name ?? "") || nameBeside(before, after);
-  return checkRange({ lat: found.lat, lon: found.lon, name, swapped: found.swapped });
+  return validatePair({ lat: found.lat, lon: found.lon, name, swapped: found.swapped });
 }

@@ -2,7 +2,7 @@ import { unparse } from "papaparse";
 import { tidyName } from "../names";
 import { readAngle } from "./angles";
 import { plainText } from "./plain-text";
-import { checkRange, readLine, type LineResult } from "./read-line";
+import { validatePair, readLine, type LineResult } from "./read-line";
 import { splitCells, type CoordinateColumns, type Header } from "./table-header";
 import type { Axis, Refusal } from "./types";
 
@@ -62,8 +62,8 @@ export function parseRow(text: string, header: Header): LineResult {
 
   // A coordinate that spans several cells cannot be swapped by exchanging two.
   if (getAngleCells(plainCells, header.lat).length > 1 || getHemisphereLetter(plainCells, header, "lat"))
-    return checkRange({ lat, lon, name });
+    return validatePair({ lat, lon, name });
   const swappedCells = [...cells];
   [swappedCells[latIndex], swappedCells[lonIndex]] = [cells[lonIndex], cells[latIndex]];
-  return checkRange({ lat, lon, name, swapped: unparse([swappedCells], { delimiter }) });
+  return validatePair({ lat, lon, name, swapped: unparse([swappedCells], { delimiter }) });
 }

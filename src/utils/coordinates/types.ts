@@ -16,6 +16,7 @@ export type Problem =
   | "columns"
   | "tooLong"
   | "multiplePoints"
+  | "summaryRow"
   | "ambiguousMinutes";
 
 export interface Refusal {

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { readPaste, withFixes, swapPairs } from "../read-paste";
 
 const readPairs = (text) => readPaste(text).points.map(({ lat, lon }) => [lat, lon]);
@@ -82,6 +82,7 @@ describe("properties", () => {
 describe("invalid lines", () => {
   test.each([
     ["hello", "noPair"],
+    ["Total, 78.97, -56.06", "summaryRow"],
     ["95.5, 200.5", "latRange"],
     ["46.5, 200.5", "lonRange"],
     ["46,5, 8,25", "decimalCommas"],
