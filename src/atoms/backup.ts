@@ -86,9 +86,11 @@ export const restoreBackupAtom = atom(null, async (get, set) => {
   if (changes === "")
     return set(showMessageAtom, t("backup.restore.nothing"), `${contents}\n\n${t("backup.restore.upToDate")}`);
 
+  const changesSummary =
+    changes === formatContents(backup) ? t("backup.restore.allNew") : t("backup.restore.changes", { list: changes });
   const answer = await set(askAtom, {
     title: t("backup.restore.question"),
-    message: `${contents}\n\n${t("backup.restore.changes", { list: changes })}\n\n${t("backup.restore.guarantee")}`,
+    message: `${contents}\n\n${changesSummary}\n\n${t("backup.restore.guarantee")}`,
     answers: [{ id: "restore", label: t("backup.restore.confirm"), tone: "main" }],
   });
   if (answer === null) return;

@@ -33,7 +33,12 @@ export function DialogFrame({ title, onDismiss, buttons, children }: Props): Rea
       style={styles.screen}
       contentContainerStyle={styles.frame}
     >
-      <View role="dialog" aria-modal aria-label={title} style={[styles.dialog, { backgroundColor: colors.surface }]}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
+      >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content} tabIndex={0}>
           <Text variant="titleLarge" role="heading">
             {title}
@@ -58,7 +63,7 @@ export function AppDialog(props: Props): ReactNode {
 const styles = StyleSheet.create({
   screen: { padding: SPACE.lg },
   frame: { width: "100%", maxWidth: 440, maxHeight: "100%", alignSelf: "center", borderRadius: CORNER * 2 },
-  dialog: { flexShrink: 1, borderRadius: CORNER * 2 },
+  dialog: { flexShrink: 1, borderWidth: 1, borderRadius: CORNER * 2 },
   content: { padding: SPACE.lg, paddingBottom: SPACE.xs, gap: SPACE.md },
   buttons: { justifyContent: "flex-end", padding: SPACE.md },
 });

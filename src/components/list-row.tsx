@@ -68,7 +68,7 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", borderRadius: CORNER, overflow: "hidden" },
+  row: { flexGrow: 1, flexDirection: "row", alignItems: "center", borderRadius: CORNER, overflow: "hidden" },
   edge: { position: "absolute", top: 0, bottom: 0, width: SPACE.xs },
   touch: { flex: 1 },
   content: {
@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
   beforeTrail: { paddingRight: 0 },
   texts: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACE.sm },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
-  values: { alignItems: "flex-end" },
+  values: { marginLeft: "auto", alignItems: "flex-end" },
 });

@@ -88,7 +88,7 @@ export async function clearCache(page: Page): Promise<void> {
 }
 
 /** Scrolls `target` into view, waits until it can be pressed and returns its center. */
-export async function getCenter(target: Locator): Promise<{ x: number; y: number }> {
+async function getCenter(target: Locator): Promise<{ x: number; y: number }> {
   await target.hover();
   const box = await target.boundingBox();
   if (!box) throw new Error(`${target} has no bounding box`);

@@ -3,14 +3,14 @@ import { View } from "react-native";
 import { MemoryStore } from "./memory-store";
 
 /** The fake terrain is 1,000 m at latitude 46 and rises 1 m per 0.001 degrees northward. */
-export const getFakeElevation = ({ lat }) => Math.round(1000 + (lat - 46) * 1000);
+const getFakeElevation = ({ lat }) => Math.round(1000 + (lat - 46) * 1000);
 
 export function createPickedFile(name, content) {
   const bytes = new Uint8Array(Buffer.from(content));
   return { name, size: bytes.length, bytes: async () => bytes };
 }
 
-export function createFakeSource() {
+function createFakeSource() {
   return {
     name: "Fake source",
     whenFree: async () => {},

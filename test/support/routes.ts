@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { routeFile } from "@/utils/export/route-files";
 import { importGpx } from "@/utils/gpx/import-gpx";
 import { withLeg } from "@/utils/route/legs";

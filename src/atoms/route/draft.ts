@@ -19,6 +19,8 @@ export function newDraft(content: Partial<Pick<Draft, "name" | "source" | "waypo
 
 export const draft = stored(newDraft(), (storage) => storage.draft.load());
 
+export const draftIdAtom = atom((get) => get(draft.value).id);
+
 /** False while the latest change to the draft could not be written. */
 export const draftKeptAtom = atom(true);
 

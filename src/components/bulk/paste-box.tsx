@@ -1,7 +1,7 @@
 import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { Text, useTheme } from "react-native-paper";
 import { bulkAtom, fetchAtom, parseAtom, pasteAtom, typeAtom } from "@/atoms/bulk";
 import { SPACE } from "@/constants/layout";
 import { t } from "@/i18n";
@@ -17,6 +17,7 @@ const closingKeyboard = (action: () => unknown) => (): void => {
 };
 
 export function PasteBox({ isFetching }: { isFetching: boolean }): ReactNode {
+  const { fonts } = useTheme();
   const { rawText, error } = useAtomValue(bulkAtom);
   const type = useSetAtom(typeAtom);
   const paste = useSetAtom(pasteAtom);
@@ -34,7 +35,7 @@ export function PasteBox({ isFetching }: { isFetching: boolean }): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
         spellCheck={false}
-        style={styles.box}
+        style={[styles.box, { fontSize: fonts.bodyMedium.fontSize }]}
         contentStyle={styles.content}
       />
       <Row>

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { SPACE } from "@/constants/layout";
 import type { LookupForm } from "@/hooks/reading/useLookupForm";
 import { t } from "@/i18n";
@@ -10,7 +10,11 @@ import { FormField } from "../text-field";
 // The decimal pads have no minus sign. These two do.
 const SIGNED_KEYPAD = Platform.select({ ios: "numbers-and-punctuation", android: "numeric" } as const);
 
+/** At a font scale of 1. With large text, the fields stack. */
+const MIN_FIELD_WIDTH = 120;
+
 export function CoordinateForm({ form }: { form: LookupForm }): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <Card>
       <View style={styles.fields}>
@@ -26,7 +30,7 @@ export function CoordinateForm({ form }: { form: LookupForm }): ReactNode {
             returnKeyType="search"
             onChangeText={(text) => form.change(axis, text)}
             onSubmitEditing={form.find}
-            boxStyle={styles.field}
+            boxStyle={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}
           />
         ))}
       </View>
@@ -36,6 +40,6 @@ export function CoordinateForm({ form }: { form: LookupForm }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: "row", gap: SPACE.sm },
-  field: { flex: 1 },
+  fields: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
+  field: { flexGrow: 1, flexShrink: 1 },
 });

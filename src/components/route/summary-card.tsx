@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     columnGap: SPACE.sm,
     paddingVertical: SPACE.xs,
   },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 150, minWidth: 0 },
+  name: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   chart: { gap: SPACE.md },
   centered: { textAlign: "center" },
 });

@@ -3,11 +3,13 @@ import { useRef, type ReactNode } from "react";
 import { StyleSheet, View, type FlatList } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import ReorderableList from "react-native-reorderable-list";
+import { draftIdAtom } from "@/atoms/route/draft";
 import { editAtom, editWithNoticeAtom } from "@/atoms/route/editing";
 import { isRouteAtom, waypointsAtom } from "@/atoms/route/measured";
 import { SPACE } from "@/constants/layout";
 import type { Waypoint } from "@/data/route";
 import { useReveal } from "@/hooks/route/useReveal";
+import { useUniformRowLayout } from "@/hooks/route/useUniformRowLayout";
 import { t } from "@/i18n";
 import { outAndBack, reorder, reverse } from "@/utils/route/edits";
 import { ActionButton } from "../action-button";
@@ -51,13 +53,20 @@ export function WaypointList(): ReactNode {
   const header = useRef<View>(null);
   const chart = useRef<View>(null);
   useReveal(list, header, chart);
+  const routeId = useAtomValue(draftIdAtom);
+  const { rowHeight, onRowLayout, onHeaderLayout, getItemLayout } = useUniformRowLayout(routeId, PAGE.padding);
 
   return (
     <ReorderableList
       ref={list}
       data={waypoints}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <WaypointRow id={item.id} />}
+      renderItem={({ item }) => (
+        <View style={{ minHeight: rowHeight }} onLayout={onRowLayout}>
+          <WaypointRow id={item.id} />
+        </View>
+      )}
+      getItemLayout={getItemLayout}
       onReorder={({ from, to }) => edit(reorder(waypoints[from].id, to))}
       // A sideways drag is left to the rows and the chart.
       panGesture={Gesture.Pan().activeOffsetY([-8, 8])}
@@ -66,7 +75,7 @@ export function WaypointList(): ReactNode {
       windowSize={3}
       contentContainerStyle={PAGE}
       ListHeaderComponent={
-        <View ref={header} collapsable={false} style={styles.header}>
+        <View ref={header} collapsable={false} onLayout={onHeaderLayout} style={styles.header}>
           <RouteStatus />
           <SummaryCard chartRef={chart} />
           <ClimbsCard />

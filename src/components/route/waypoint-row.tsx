@@ -82,6 +82,7 @@ export const WaypointRow = memo(function WaypointRow({ id }: { id: string }): Re
       rightThreshold={SWIPE_TO_DELETE}
       onSwipeableWillOpen={() => deleteWaypoint(id)}
       containerStyle={styles.row}
+      childrenContainerStyle={styles.content}
     >
       <WaypointContent id={id} />
     </Swipeable>
@@ -89,7 +90,8 @@ export const WaypointRow = memo(function WaypointRow({ id }: { id: string }): Re
 });
 
 const styles = StyleSheet.create({
-  row: { marginTop: SPACE.xs, borderRadius: CORNER },
+  content: { flexGrow: 1 },
+  row: { flexGrow: 1, marginTop: SPACE.xs, borderRadius: CORNER },
   bin: { flex: 1, alignItems: "flex-end", justifyContent: "center", paddingRight: SPACE.xl },
   handle: { width: TOUCH_TARGET, alignSelf: "stretch", alignItems: "center", justifyContent: "center" },
 });

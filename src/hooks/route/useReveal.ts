@@ -1,12 +1,12 @@
 import { atom, useStore } from "jotai";
 import { useEffect, type RefObject } from "react";
 import type { FlatList, View } from "react-native";
-import { draft } from "@/atoms/route/draft";
+import { draftIdAtom } from "@/atoms/route/draft";
 import { importProgressAtom } from "@/atoms/route/importing";
 import { highlightAtom, userFixAtom } from "@/atoms/route/view";
 import type { Waypoint } from "@/data/route";
 
-const SHOWN_AT_THE_TOP = [atom((get) => get(draft.value).id), atom((get) => get(importProgressAtom) !== null)];
+const SHOWN_AT_THE_TOP = [draftIdAtom, atom((get) => get(importProgressAtom) !== null)];
 
 /** Scrolls the route's list to whatever has just changed out of sight. */
 export function useReveal(

@@ -25,6 +25,7 @@ export const backup = {
     contents: "The backup of {{date}} holds:\n{{list}}",
     upToDate: "This phone already has all of it, or something newer.",
     changes: "Missing or older on this phone:\n{{list}}",
+    allNew: "All of it is missing or older on this phone.",
     guarantee: "Your newer work and the server addresses stay as they are.",
     confirm: "Restore",
     done: "Backup restored",

@@ -5,7 +5,7 @@ import { wrapLongitude } from "../geo/sphere";
 import { latitudeOnMap } from "./camera";
 import { buildRouteLines } from "./route-lines";
 
-const PADDING = 44;
+const PADDING = 36;
 const SINGLE_POINT_ZOOM = 12;
 /** In degrees, about 100 m. Bounds with no area would zoom the map in as far as it goes. */
 const MARGIN = 0.001;

@@ -3,12 +3,14 @@ import type { Feature, Position } from "geojson";
 import { MAP_COLORS } from "@/constants/map-colors";
 import { TOUCH_LAYER, type MapScene, type SceneLayer } from "@/data/map";
 import type { Profile, Stretch, Waypoint } from "@/data/route";
+import { distanceBetween } from "../geo/sphere";
 import { dotPaint, geoJson, pointFeature } from "./layers";
 import { buildVertexMask } from "./line-vertices";
 import { buildRouteLines } from "./route-lines";
 
 /** With more waypoints than this, only enough are numbered to show the direction. The rest are small dots. */
 const MOST_NUMBERED = 40;
+const MAX_LOOP_GAP_M = 1000;
 const SMALL_DOTS_FROM_ZOOM = 14;
 
 function lineFeatures(lines: Position[][], jump: boolean): Feature[] {
@@ -58,15 +60,18 @@ export function highlightScene(profile: Profile, stretch: Stretch | null): MapSc
   );
 }
 
+function selectNumberedIndexes(waypoints: readonly Waypoint[]): number[] {
+  if (waypoints.length <= MOST_NUMBERED) return waypoints.map((_, index) => index);
+  const lastIndex = waypoints.length - 1;
+  const isLoop = distanceBetween(waypoints[0], waypoints[lastIndex]) < MAX_LOOP_GAP_M;
+  return (isLoop ? [0, 0.3, 0.7, 1] : [0, 1]).map((fraction) => Math.floor(fraction * lastIndex));
+}
+
 /** Goes above `touchScene`, whose points it draws. */
 export function waypointScene(waypoints: readonly Waypoint[]): MapScene {
-  const count = waypoints.length;
-  const interval = count <= MOST_NUMBERED ? 1 : Math.ceil(count / 40) * 10;
-  const features = waypoints.flatMap((waypoint, index) => {
-    const number = index + 1;
-    return number === 1 || number === count || number % interval === 0 ? pointFeature(waypoint, { number }) : [];
-  });
-  const numbered = geoJson(features);
+  const numbered = geoJson(
+    selectNumberedIndexes(waypoints).map((index) => pointFeature(waypoints[index], { number: index + 1 })),
+  );
   return {
     // The numbers have a source of their own, so that a font that cannot be had offline does not hold the dots back.
     sources: { "spot-waypoints": numbered, "spot-numbers": numbered },

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { ElevationError } from "@/services/elevation-source";
 import { append, insertAfter, move, outAndBack, remove, reorder, reverse } from "@/utils/route/edits";
 import { AppDriver } from "../../../../test/support/app-driver";

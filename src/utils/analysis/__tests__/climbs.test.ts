@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { measureElevations } from "../../../../test/support/routes";
 import { findClimbs } from "../climbs";
 import { evenProfile } from "../even-profile";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { measureRoute } from "@/utils/route/measure";
 import { arbitraryWaypoints, createWaypoints, exportRoute, importGpxText } from "../../../../test/support/routes";
 

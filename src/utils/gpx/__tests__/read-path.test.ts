@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { finishNow } from "@/utils/work";
 import { buildGarminGpx, generateRecording } from "../../../../test/support/gpx-builder";
 import { readPath, readPathWhole } from "../read-path";

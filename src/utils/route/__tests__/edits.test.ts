@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { buildGpx, generateRecording } from "../../../../test/support/gpx-builder";
 import { arbitraryWaypoints, importGpxText } from "../../../../test/support/routes";
 import { insertAfter, move, outAndBack, remove, reorder, reverse } from "../edits";
