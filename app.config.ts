@@ -31,6 +31,7 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./src/assets/icon.png",
+  updates: { enabled: false },
   experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: BUNDLE_IDENTIFIER,
