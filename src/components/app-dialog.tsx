@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** A dialog for use inside a portal. Its content scrolls, so the buttons stay in reach. */
-export function DialogFrame({ title, onDismiss, buttons, children }: Props): ReactNode {
+export function DialogLayout({ title, onDismiss, buttons, children }: Props): ReactNode {
   const { colors } = useTheme();
   const blockTaps = useSetAtom(blockTapsAtom);
   // Opening and closing both replace the view under the finger.
@@ -55,7 +55,7 @@ export function DialogFrame({ title, onDismiss, buttons, children }: Props): Rea
 export function AppDialog(props: Props): ReactNode {
   return (
     <Portal>
-      <DialogFrame {...props} />
+      <DialogLayout {...props} />
     </Portal>
   );
 }

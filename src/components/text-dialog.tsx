@@ -8,7 +8,7 @@ import { askAtom } from "@/atoms/prompts";
 import { useOnce } from "@/hooks/useOnce";
 import { t } from "@/i18n";
 import { ActionButton } from "./action-button";
-import { DialogFrame } from "./app-dialog";
+import { DialogLayout } from "./app-dialog";
 import { FormField } from "./text-field";
 
 interface Props {
@@ -49,7 +49,7 @@ function TextForm({ title, help, label, initial, schema, preset, input, save, on
   }
 
   return (
-    <DialogFrame
+    <DialogLayout
       title={title}
       onDismiss={dismiss}
       buttons={
@@ -76,7 +76,7 @@ function TextForm({ title, help, label, initial, schema, preset, input, save, on
         onSubmitEditing={submit}
         {...input}
       />
-    </DialogFrame>
+    </DialogLayout>
   );
 }
 

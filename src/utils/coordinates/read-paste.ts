@@ -3,7 +3,7 @@ import type { Point } from "@/data/geo";
 import { t } from "@/i18n";
 import { plainText, toNumber, withoutInvisibles } from "./plain-text";
 import { readLine, type LineResult } from "./read-line";
-import { parseHeader, type Header } from "./table-header";
+import { parseHeader, type TableHeader } from "./table-header";
 import { parseRow } from "./table-row";
 import type { HeaderHint, Refusal } from "./types";
 
@@ -71,7 +71,7 @@ function flagSlippedRows(lines: string[], results: (LineResult | null)[]): (Line
 function readLines(lines: string[]): { results: (LineResult | null)[]; skipped: number } {
   const headers = lines.map((line) => (line.length > MAX_LINE_LENGTH ? null : parseHeader(line)));
   const firstHeader = headers.findIndex(Boolean);
-  let header: Header | null = null;
+  let header: TableHeader | null = null;
   let hint: HeaderHint | undefined;
   let skipped = 0;
 

@@ -12,7 +12,7 @@ export interface CoordinateColumns {
   isNegated: boolean;
 }
 
-export interface Header extends Record<Axis, CoordinateColumns> {
+export interface TableHeader extends Record<Axis, CoordinateColumns> {
   delimiter: string;
   columnCount: number;
   nameIndex: number;
@@ -89,7 +89,7 @@ function findCoordinateColumns(headings: string[], axis: Axis): CoordinateColumn
   return { degreesIndex, subdivisionIndexes, hemisphereIndex, isNegated };
 }
 
-export function parseHeader(text: string): Header | null {
+export function parseHeader(text: string): TableHeader | null {
   if (!/lat|breite|north|y|\bn\b/i.test(text) || /\d[.,]\d/.test(text)) return null;
   const delimiter = ["\t", ";", "|", ","].find((candidate) => text.includes(candidate)) ?? " ";
   const cells = splitCells(text, delimiter);

@@ -3,11 +3,11 @@ import { tidyName } from "../names";
 import { readAngle } from "./angles";
 import { plainText } from "./plain-text";
 import { validatePair, readLine, type LineResult } from "./read-line";
-import { splitCells, type CoordinateColumns, type Header } from "./table-header";
+import { splitCells, type CoordinateColumns, type TableHeader } from "./table-header";
 import type { Axis, Refusal } from "./types";
 
 /** Commas and spaces also occur inside names and numbers, so with those delimiters the cell count must match. */
-function matchesHeader(cells: string[], { delimiter, columnCount, lat, lon }: Header): boolean {
+function matchesHeader(cells: string[], { delimiter, columnCount, lat, lon }: TableHeader): boolean {
   if (delimiter === " ")
     return cells.length === columnCount && !/[,;]$/.test(cells[Math.min(lat.degreesIndex, lon.degreesIndex)]);
   return cells.length > 1 && (delimiter !== "," || cells.slice(columnCount).every((cell) => cell.trim() === ""));
@@ -24,7 +24,7 @@ function getAngleCells(cells: string[], { degreesIndex, subdivisionIndexes }: Co
 }
 
 /** Without a hemisphere heading, a letter counts only if both coordinates are followed by one. */
-function getHemisphereLetter(cells: string[], header: Header, axis: Axis): string {
+function getHemisphereLetter(cells: string[], header: TableHeader, axis: Axis): string {
   if (header[axis].hemisphereIndex >= 0) return cells[header[axis].hemisphereIndex] ?? "";
   const getNextCell = (columns: CoordinateColumns): string =>
     cells[columns.degreesIndex + getAngleCells(cells, columns).length] ?? "";
@@ -33,7 +33,7 @@ function getHemisphereLetter(cells: string[], header: Header, axis: Axis): strin
     : "";
 }
 
-function parseCoordinate(cells: string[], header: Header, axis: Axis): number | Refusal {
+function parseCoordinate(cells: string[], header: TableHeader, axis: Axis): number | Refusal {
   const angleCells = getAngleCells(cells, header[axis]);
   const angleText =
     angleCells.length === 1 ? angleCells[0] : angleCells.map((cell, index) => cell + `°'"`[index]).join("");
@@ -44,7 +44,7 @@ function parseCoordinate(cells: string[], header: Header, axis: Axis): number | 
 }
 
 /** Parses the line `text` by the columns of `header`. */
-export function parseRow(text: string, header: Header): LineResult {
+export function parseRow(text: string, header: TableHeader): LineResult {
   const { delimiter, nameIndex } = header;
   const [latIndex, lonIndex] = [header.lat.degreesIndex, header.lon.degreesIndex];
   const cells = splitCells(text, delimiter).map((cell) => cell.trim());
