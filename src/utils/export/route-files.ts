@@ -30,12 +30,12 @@ function rowsOf(waypoints: Waypoint[]): string[][] {
   ]);
 }
 
-function csv({ waypoints, profile }: Exported): string {
+function formatCsv({ waypoints, profile }: Exported): string {
   const rows = rowsOf(waypoints).map((row, i) => [...row, plainNumber(waypointDistance(profile, i), 1)]);
   return csvText([["index", "lat", "lon", "elevation_m", "distance_from_start_m"], ...rows]);
 }
 
-function txt({ name, waypoints, profile, unit }: Exported): string {
+function formatText({ name, waypoints, profile, unit }: Exported): string {
   const { totalDistanceM, ascentM, descentM, steepestGradePct, steepestSegmentIndex: segment } = profile.totals;
   const summary = [
     `${t("common.tabs.Route")}: ${name}`,
@@ -53,21 +53,31 @@ function txt({ name, waypoints, profile, unit }: Exported): string {
 const nameElement = (name: string): string =>
   `<name>${tidyName(name).replaceAll("&", "&amp;").replaceAll("<", "&lt;").replaceAll(">", "&gt;")}</name>`;
 
-function gpx({ name, waypoints, profile }: Exported): string {
-  const { lat, lon, elevationM, gap, waypointAt } = profile;
-  const names = new Map(waypoints.map((waypoint, i) => [waypointAt[i], waypoint.name && nameElement(waypoint.name)]));
-  const points = Array.from(lat, (latitude, i) => {
-    // The schema's longitudes stop short of 180, which is the same meridian as -180.
-    const place = `lat="${formatDegrees(latitude)}" lon="${formatDegrees(lon[i]).replace(/^180$/, "-180")}"`;
-    const height = Number.isNaN(elevationM[i]) ? "" : `<ele>${plainNumber(elevationM[i])}</ele>`;
-    return `${gap[i] ? "</trkseg>\n<trkseg>\n" : ""}<trkpt ${place}>${height}${names.get(i) ?? ""}</trkpt>`;
+function formatTrackPoint({ lat, lon, elevationM, gap }: Profile, index: number, name?: string): string {
+  // The schema excludes longitude 180, which is the same meridian as -180.
+  const attributes = `lat="${formatDegrees(lat[index])}" lon="${formatDegrees(lon[index]).replace(/^180$/, "-180")}"`;
+  const elevation = Number.isNaN(elevationM[index]) ? "" : `<ele>${plainNumber(elevationM[index])}</ele>`;
+  const segmentBreak = gap[index] ? "</trkseg>\n<trkseg>\n" : "";
+  return `${segmentBreak}<trkpt ${attributes}>${elevation}${name ? nameElement(name) : ""}</trkpt>`;
+}
+
+function formatGpx({ name, waypoints, profile }: Exported): string {
+  // Joining each leg separately lets the garbage collector free its short strings early.
+  const legs = waypoints.map((waypoint, waypointIndex) => {
+    const startIndex = waypointIndex === 0 ? 0 : profile.waypointAt[waypointIndex - 1] + 1;
+    const endIndex = profile.waypointAt[waypointIndex];
+    const lines: string[] = [];
+    for (let index = startIndex; index < endIndex; index++) lines.push(formatTrackPoint(profile, index));
+    lines.push(formatTrackPoint(profile, endIndex, waypoint.name));
+    return lines.join("\n");
   });
+
   return `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="Spotheight" xmlns="http://www.topografix.com/GPX/1/1">
 <trk>
 ${nameElement(name)}
 <trkseg>
-${points.join("\n")}
+${legs.join("\n")}
 </trkseg>
 </trk>
 </gpx>
@@ -75,5 +85,5 @@ ${points.join("\n")}
 }
 
 export function routeFile(route: Exported, format: RouteFormat): OutgoingFile {
-  return outgoingFile(route.name, format, { gpx, csv, txt }[format](route));
+  return outgoingFile(route.name, format, { gpx: formatGpx, csv: formatCsv, txt: formatText }[format](route));
 }
