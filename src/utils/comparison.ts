@@ -47,7 +47,7 @@ export function inOrder(points: ComparedPoint[], order: Order): ComparedPoint[] 
 }
 
 /** One line for each pasted line, blank where there is no height, so that the column lines up beside its source. */
-export function heightColumn(text: string, points: ComparedPoint[]): string {
+export function formatHeightColumn(text: string, points: ComparedPoint[]): string {
   const column = splitRows(text).map(() => "");
   for (const { lineNo, elevationM } of points) column[lineNo - 1] = String(elevationM ?? "");
   return column.join("\n");

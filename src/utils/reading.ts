@@ -48,7 +48,7 @@ export function describeAccuracy(accuracyM: number): string {
 }
 
 /** The small print under a height. */
-export function readingNotes(reading: ElevationReading, { previous, accuracyM }: Spot): string[] {
+export function getReadingNotes(reading: ElevationReading, { previous, accuracyM }: Spot): string[] {
   const preset = findAt(PRESETS, reading);
   return [
     reading.isWater && t(reading.elevationM === 0 ? "reading.depthUnknown" : "reading.openWater"),

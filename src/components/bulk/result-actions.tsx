@@ -7,7 +7,7 @@ import { useShowOnMap } from "@/hooks/map/useShowOnMap";
 import { useGoTo } from "@/hooks/useGoTo";
 import { useOnce } from "@/hooks/useOnce";
 import { t } from "@/i18n";
-import { comparisonFile, heightColumn, type ComparedPoint } from "@/utils/comparison";
+import { comparisonFile, formatHeightColumn, type ComparedPoint } from "@/utils/comparison";
 import type { PastedPoint } from "@/utils/coordinates/read-paste";
 import { BarButton } from "../bar-button";
 import { Toolbar } from "../toolbar";
@@ -29,7 +29,7 @@ export function ResultActions({ points, results, comparedPoints = [] }: Props): 
   const [exportCsv] = useOnce(() => store.set(shareAtom, comparisonFile(comparedPoints)));
 
   function copyElevations(): void {
-    const column = heightColumn(store.get(bulkAtom).rawText, comparedPoints);
+    const column = formatHeightColumn(store.get(bulkAtom).rawText, comparedPoints);
     void store.set(copyAtom, column, t("bulk.copied", { count: points.length - elevationCount }));
   }
 

@@ -13,7 +13,7 @@ import { useGoTo } from "@/hooks/useGoTo";
 import { t } from "@/i18n";
 import { formatHeight, formatPoint } from "@/utils/format";
 import { findAt } from "@/utils/geo/point-key";
-import { readingNotes } from "@/utils/reading";
+import { getReadingNotes } from "@/utils/reading";
 import { ActionButton } from "../action-button";
 import { Icon } from "../icon";
 import { Row } from "../row";
@@ -72,7 +72,7 @@ export function ReadingCard({ spot, corner, isCollapsed = false, children }: Pro
       <HeightPanel state={state} onRetry={retry} />
       {state.status !== "failed" && (
         <Row style={styles.notes}>
-          {reading && readingNotes(reading, spot).map((note) => <Note key={note}>{note}</Note>)}
+          {reading && getReadingNotes(reading, spot).map((note) => <Note key={note}>{note}</Note>)}
         </Row>
       )}
       <Row style={styles.actions}>

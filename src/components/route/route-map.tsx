@@ -8,7 +8,7 @@ import { SPACE } from "@/constants/layout";
 import { useRouteMap, type RouteMapControls } from "@/hooks/route/useRouteMap";
 import { t } from "@/i18n";
 import { markerScene, stackScenes, touchScene } from "@/utils/map/layers";
-import { highlightScene, buildRouteScene, waypointScene } from "@/utils/map/route-scene";
+import { buildHighlightScene, buildRouteScene, buildWaypointScene } from "@/utils/map/route-scene";
 import { pointAt } from "@/utils/route/along";
 import { ActionButton } from "../action-button";
 import { AppMap } from "../map/app-map";
@@ -34,12 +34,12 @@ function RouteOnMap(props: RouteMapControls["map"]): ReactNode {
 
   // Kept apart, so that a scrub hands the map one new point and not the whole route again.
   const line = useMemo(() => buildRouteScene(waypoints, profile), [waypoints, profile]);
-  const dots = useMemo(() => stackScenes(touchScene(waypoints), waypointScene(waypoints)), [waypoints]);
+  const dots = useMemo(() => stackScenes(touchScene(waypoints), buildWaypointScene(waypoints)), [waypoints]);
   const still = useMemo(
     () =>
       stackScenes(
         line,
-        highlightScene(profile, highlight),
+        buildHighlightScene(profile, highlight),
         dots,
         markerScene(
           "chosen",

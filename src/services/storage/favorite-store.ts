@@ -12,7 +12,7 @@ export interface FavoriteStore {
   remove(id: string): Promise<void>;
 }
 
-export function favoriteStore(store: KeyValueStore): FavoriteStore {
+export function createFavoriteStore(store: KeyValueStore): FavoriteStore {
   return {
     list: async () => collect(await readRecords(store, await keysStarting(store, PREFIX), favoriteSchema)),
     read: async (id) => (await readRecords(store, [PREFIX + id], favoriteSchema))[0],

@@ -2,9 +2,9 @@ import type { LastView } from "@/data/map";
 import type { Draft } from "@/data/route";
 import type { Settings } from "@/data/settings";
 import type { KeyValueStore } from "../types";
-import { favoriteStore, type FavoriteStore } from "./favorite-store";
+import { createFavoriteStore, type FavoriteStore } from "./favorite-store";
 import { heightCache, type HeightCache } from "./height-cache";
-import { routeStore, type RouteStore } from "./route-store";
+import { createRouteStore, type RouteStore } from "./route-store";
 import { draftSchema, lastViewSchema, settingsSchema } from "./schemas";
 import { singleRecord, type SingleRecord } from "./single-record";
 
@@ -23,8 +23,8 @@ export function openStorage(store: KeyValueStore): AppStorage {
     settings: singleRecord(store, "settings", settingsSchema),
     lastView: singleRecord(store, "view", lastViewSchema),
     draft: singleRecord(store, "draft", draftSchema),
-    favorites: favoriteStore(store),
-    routes: routeStore(store),
+    favorites: createFavoriteStore(store),
+    routes: createRouteStore(store),
     cache: heightCache(store),
   };
 }

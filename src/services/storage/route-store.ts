@@ -19,7 +19,7 @@ export interface RouteStore {
   remove(id: string): Promise<void>;
 }
 
-export function routeStore(store: KeyValueStore): RouteStore {
+export function createRouteStore(store: KeyValueStore): RouteStore {
   const inTurn = createTurns();
   const read = async (id: string): Promise<Opened<Route>> => (await readRecords(store, [ROUTE + id], routeSchema))[0];
 

@@ -32,7 +32,7 @@ function estimateQuantile(count: number, getValue: (index: number) => number, qu
 }
 
 /** The known heights, shifted so that neither a jump between segments nor one of the altimeter leaves a step. */
-function withoutJumps(
+function removeJumps(
   { distanceM, elevationM, gap }: HeightLine,
   recorded: boolean,
 ): { atM: number[]; heights: number[] } {
@@ -63,7 +63,7 @@ function withoutJumps(
   return { atM, heights: rises.map((rise) => (height += rise)) };
 }
 
-function resample({ atM, heights }: ReturnType<typeof withoutJumps>, steps: number, stepM: number): Float64Array {
+function resample({ atM, heights }: ReturnType<typeof removeJumps>, steps: number, stepM: number): Float64Array {
   const even = new Float64Array(steps + 1);
   for (let k = 0, i = 0; k <= steps; k++) {
     while (i < atM.length - 2 && atM[i + 1] <= k * stepM) i++;
@@ -88,7 +88,7 @@ function smooth(heights: Float64Array, windowSteps: number): Float64Array {
 }
 
 /** The median distance of the heights from a curve through them that follows real hills. */
-function noiseOf(heights: Float64Array, stepM: number): number {
+function estimateNoise(heights: Float64Array, stepM: number): number {
   const once = smooth(heights, NOISE_WINDOW_M / stepM);
   const twice = smooth(once, NOISE_WINDOW_M / stepM);
   return estimateQuantile(heights.length, (index) => Math.abs(heights[index] - 2 * once[index] + twice[index]), 0.5);
@@ -113,14 +113,14 @@ function turnsOf(heights: Float64Array, swingM: number): number[] {
 
 /** Only a recording is filtered: the service's heights have no instrument behind them. Null without a length and two heights. */
 export function evenProfile(line: HeightLine, recorded: boolean): EvenProfile | null {
-  const known = withoutJumps(line, recorded);
+  const known = removeJumps(line, recorded);
   if (known.atM.length < 2 || lengthOf(line) === 0) return null;
   const steps = Math.min(MOST_STEPS, Math.ceil(lengthOf(line) / FINEST_STEP_M));
   const stepM = lengthOf(line) / steps;
   const raw = resample(known, steps, stepM);
   if (!recorded) return { stepM, heights: raw, turns: turnsOf(raw, 0) };
 
-  const noiseM = noiseOf(raw, stepM);
+  const noiseM = estimateNoise(raw, stepM);
   const sized = ({ perMetreOfNoise, least, most }: typeof SWING_M): number =>
     Math.min(most, least + noiseM * perMetreOfNoise);
   const heights = smooth(raw, sized(SMOOTHING_M) / stepM);

@@ -30,7 +30,7 @@ const MULTIPLE_VERTICES =
   /\b(?:multipoint|(?:multi)?(?:linestring|polygon)) ?z?m? ?\(+[-\d. )]+,|"coordinates"\s*:\s*\[\s*\[/i;
 
 /** `POINT(8.25 46.5)`, GeoJSON, KML and `lon/lat: 8.25, 46.5`. */
-export const longitudeFirst: Form = ({ plain }) => {
+export const parseLongitudeFirst: Form = ({ plain }) => {
   if (MULTIPLE_VERTICES.test(plain)) return { problem: "multiplePoints", start: 0, end: plain.length };
   const match = LON_THEN_LAT.exec(plain);
   if (!match) return null;

@@ -67,7 +67,7 @@ function isSecondPoint(pair: Neighbours, other: Neighbours): boolean {
 }
 
 /** Two plain numbers side by side, perhaps among an id, a name and further columns. */
-export const plainNumbers: Form = (line) => {
+export const parsePlainNumbers: Form = (line) => {
   const { text, plain, hint } = line;
   const numbers = Array.from(plain.matchAll(NUMBER), (match): Token => ({ text: match[0], ...spanOf(match) }));
   const neighbours = numbers

@@ -1,22 +1,22 @@
 import type { Point } from "@/data/geo";
 import { tidyName } from "../names";
 import { lettersFirst, lettersLast, signedAngles } from "./angles";
-import { labelledValues, longitudeFirst } from "./labelled";
+import { labelledValues, parseLongitudeFirst } from "./labelled";
 import { link } from "./links";
-import { plainNumbers, wholeDegrees } from "./numbers";
+import { parsePlainNumbers, wholeDegrees } from "./numbers";
 import { plainText } from "./plain-text";
 import type { Finding, Form, HeaderHint, Pair, Problem, Refusal } from "./types";
 
 /** Every way of writing a point that the app reads. The first match on a line wins, unless a later one has degree signs. */
 const FORMS: Form[] = [
   link,
-  longitudeFirst,
+  parseLongitudeFirst,
   labelledValues,
   lettersLast,
   lettersFirst,
   signedAngles,
   wholeDegrees,
-  plainNumbers,
+  parsePlainNumbers,
 ];
 
 /** Too large to be a slip of the finger: metres on a grid. */
@@ -49,7 +49,7 @@ function cellsOf(text: string): string[] {
 }
 
 /** The first words beside the pair or, failing those, an id before it. */
-function nameBeside(before: string, after: string): string | undefined {
+function findAdjacentName(before: string, after: string): string | undefined {
   const leading = cellsOf(before);
   return [...leading, ...cellsOf(after)].find((cell) => !/^[-+\d. ]+(?:m|ft)?$|\d°/.test(cell)) ?? leading[0];
 }
@@ -83,6 +83,6 @@ export function readLine(text: string, hint?: HeaderHint): LineResult {
   if (/^ ?[SWO][\s,;]/.test(after)) return { problem: "compass" };
   if (before.trimEnd().endsWith("−")) return { problem: "unclear" };
 
-  const name = tidyName(found.name ?? "") || nameBeside(before, after);
+  const name = tidyName(found.name ?? "") || findAdjacentName(before, after);
   return validatePair({ lat: found.lat, lon: found.lon, name, swapped: found.swapped });
 }

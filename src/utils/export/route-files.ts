@@ -21,7 +21,7 @@ interface Exported {
 /** Seven decimals resolve about a centimeter. */
 const formatDegrees = (degrees: number): string => plainNumber(degrees, 7);
 
-function rowsOf(waypoints: Waypoint[]): string[][] {
+function buildWaypointRows(waypoints: Waypoint[]): string[][] {
   return waypoints.map(({ lat, lon, elevationM }, i) => [
     String(i + 1),
     formatDegrees(lat),
@@ -31,7 +31,7 @@ function rowsOf(waypoints: Waypoint[]): string[][] {
 }
 
 function formatCsv({ waypoints, profile }: Exported): string {
-  const rows = rowsOf(waypoints).map((row, i) => [...row, plainNumber(waypointDistance(profile, i), 1)]);
+  const rows = buildWaypointRows(waypoints).map((row, i) => [...row, plainNumber(waypointDistance(profile, i), 1)]);
   return csvText([["index", "lat", "lon", "elevation_m", "distance_from_start_m"], ...rows]);
 }
 
@@ -47,7 +47,9 @@ function formatText({ name, waypoints, profile, unit }: Exported): string {
       `${t("route.steepest")}: ${formatGrade(steepestGradePct).replace("−", "-")} (${t("route.segment", { from: segment + 1, to: segment + 2 })})`,
     profile.missingHeights > 0 && t("route.missing", { count: profile.missingHeights }),
   ];
-  return [...rowsOf(waypoints).map((row) => row.join(" ").trim()), "", ...summary.filter(Boolean), ""].join("\n");
+  return [...buildWaypointRows(waypoints).map((row) => row.join(" ").trim()), "", ...summary.filter(Boolean), ""].join(
+    "\n",
+  );
 }
 
 const nameElement = (name: string): string =>

@@ -51,7 +51,7 @@ function lineScene(
 export const buildRouteScene = (waypoints: readonly Waypoint[], profile: Profile): MapScene =>
   lineScene("spot-route", MAP_COLORS.marker, 3, buildRouteLines(profile, null, buildVertexMask(waypoints, profile)));
 
-export function highlightScene(profile: Profile, stretch: Stretch | null): MapScene {
+export function buildHighlightScene(profile: Profile, stretch: Stretch | null): MapScene {
   return lineScene(
     "spot-highlight",
     MAP_COLORS.selection,
@@ -68,7 +68,7 @@ function selectNumberedIndexes(waypoints: readonly Waypoint[]): number[] {
 }
 
 /** Goes above `touchScene`, whose points it draws. */
-export function waypointScene(waypoints: readonly Waypoint[]): MapScene {
+export function buildWaypointScene(waypoints: readonly Waypoint[]): MapScene {
   const numbered = geoJson(
     selectNumberedIndexes(waypoints).map((index) => pointFeature(waypoints[index], { number: index + 1 })),
   );

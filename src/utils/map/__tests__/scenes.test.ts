@@ -7,7 +7,7 @@ import { coastlineStyle } from "../coastline-style";
 import { markerScene, overlayScene, stackScenes, touchScene } from "../layers";
 import { frameRoute } from "../route-camera";
 import { buildRouteLines } from "../route-lines";
-import { highlightScene, buildRouteScene, waypointScene } from "../route-scene";
+import { buildHighlightScene, buildRouteScene, buildWaypointScene } from "../route-scene";
 
 const WAYPOINTS = createWaypoints([
   { lat: -16.8, lon: 179.875, elevationM: 10 },
@@ -20,9 +20,9 @@ test("every source and layer conforms to the MapLibre style specification", () =
   const scene = stackScenes(
     overlayScene(DEFAULT_ADDRESSES.overlay, true),
     buildRouteScene(WAYPOINTS, PROFILE),
-    highlightScene(PROFILE, { fromM: 0, toM: 100 }),
+    buildHighlightScene(PROFILE, { fromM: 0, toM: 100 }),
     touchScene(WAYPOINTS),
-    waypointScene(WAYPOINTS),
+    buildWaypointScene(WAYPOINTS),
     ...["reading", "cursor", "chosen", "user"].map((kind) => markerScene(kind, WAYPOINTS[0])),
   );
   expect(validateStyleMin({ version: 8, glyphs: "https://example.org/{fontstack}/{range}", ...scene })).toEqual([]);
