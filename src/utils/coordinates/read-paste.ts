@@ -8,6 +8,8 @@ import { parseRow } from "./table-row";
 import type { HeaderHint, Refusal } from "./types";
 
 const MAX_LINE_LENGTH = 2000;
+/** Up to this many out-of-range latitudes per valid point count as typos, not as a swapped list. */
+const MAX_TYPO_RATIO = 0.2;
 // Blank, a row of empty cells, or the rule under a table's headings.
 const EMPTY = /^[\s,;|"]*$|^[\s|:+=-]{3,}$/;
 
@@ -105,8 +107,9 @@ export function readPaste(text: string): Paste | { error: string } {
   });
   const overLimit = points.splice(MAX_BULK_POINTS).length;
   const isSwappable = results.some((result) => result?.swapped !== undefined);
+  const swappedLineCount = invalidLines.filter(({ problem, fix }) => problem === "latRange" && fix).length;
   const isProbablyLonFirst =
-    invalidLines.some(({ problem, fix }) => problem === "latRange" && fix !== undefined) &&
+    swappedLineCount > points.length * MAX_TYPO_RATIO &&
     points.length + invalidLines.length > 1 &&
     points.every(({ lon }) => Math.abs(lon) <= 90);
   return { points, invalidLines, overLimit, skipped, isSwappable, isProbablyLonFirst };

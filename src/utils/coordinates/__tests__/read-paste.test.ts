@@ -156,6 +156,10 @@ describe("lists", () => {
     expect(readPaste("-87.63, 41.88\n-90.20, 38.63").isProbablyLonFirst).toBe(true);
   });
 
+  test("one out-of-range latitude in a long list does not suggest a swap", () => {
+    expect(readPaste(`${"46.5, 8.25\n".repeat(80)}146.5, 8.25`).isProbablyLonFirst).toBe(false);
+  });
+
   test("swapping includes a line that has a decimal comma fix", () => {
     expect(swapPairs("8.25, 46.51\n8,26, 46,52")).toBe("46.51, 8.25\n46.52, 8.26");
   });
