@@ -1,7 +1,7 @@
 import { AppDriver } from "../../../test/support/app-driver";
 import { exportBackupAtom } from "../backup";
 import { renameFavoriteAtom } from "../favorites";
-import { openSavedAtom } from "../route/library";
+import { openSavedAtom, renameRouteAtom } from "../route/library";
 import { changeSettingsAtom, settings } from "../settings";
 
 let original;
@@ -107,7 +107,8 @@ describe("merge", () => {
   async function editEveryRecord() {
     await original.dispatch(renameFavoriteAtom, original.favorites[0]);
     await original.submitName("New hut");
-    await original.saveRoute("New ridge");
+    await original.dispatch(renameRouteAtom, (await original.listRoutes())[0]);
+    await original.submitName("New ridge");
     await original.dispatch(changeSettingsAtom, { distanceUnit: "km" });
   }
 

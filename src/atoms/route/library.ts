@@ -20,9 +20,9 @@ const suggestName = ({ name, createdAt }: Draft): string =>
 const writeDraftAsRouteAtom = atom(null, async (get, set, name: string) => {
   // The draft gets a new id if the stored route is unreadable, was replaced by a restore, or is being saved as a copy.
   const existing = await get(storageAtom).routes.read(get(draft.value).id);
-  const { savedAt, unsaved } = get(draft.value);
+  const { savedAt } = get(draft.value);
   const wasReplaced = isReadable(existing) && savedAt !== null && existing.updatedAt !== savedAt;
-  const isCopy = isReadable(existing) && unsaved && name !== existing.name;
+  const isCopy = isReadable(existing) && name !== existing.name;
   const needsNewId = existing === UNREADABLE || wasReplaced || isCopy;
   const id = needsNewId ? randomUUID() : get(draft.value).id;
   const updatedAt = new Date().toISOString();
@@ -40,7 +40,7 @@ const writeDraftAsRouteAtom = atom(null, async (get, set, name: string) => {
 const nameAndWriteAtom = atom(null, async (_get, set, route: Draft, write: (name: string) => Promise<void>) => {
   const saved = await set(askNameAtom, {
     title: t("route.nameTitle"),
-    help: route.savedAt !== null && route.unsaved ? t("route.copyHelp") : undefined,
+    help: route.savedAt !== null ? t("route.copyHelp") : undefined,
     suggestion: suggestName(route),
     save: (name) => set(saveAtom, () => write(name)),
   });
