@@ -11,6 +11,7 @@ interface Props {
   spokenLead?: string;
   title: string;
   note?: string;
+  maxNoteLines?: number;
   /** A figure at the row's end. */
   value?: string;
   valueNote?: string;
@@ -26,6 +27,7 @@ export function ListRow({
   spokenLead,
   title,
   note,
+  maxNoteLines,
   value,
   valueNote,
   onPress,
@@ -50,7 +52,7 @@ export function ListRow({
           <View style={styles.texts}>
             <View style={styles.titles}>
               <Text variant="titleSmall">{title}</Text>
-              {note !== undefined && <Note>{note}</Note>}
+              {note !== undefined && <Note numberOfLines={maxNoteLines}>{note}</Note>}
             </View>
             {value !== undefined && (
               <View style={styles.values}>

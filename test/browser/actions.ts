@@ -95,12 +95,17 @@ async function getCenter(target: Locator): Promise<{ x: number; y: number }> {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
-export async function dragBy(target: Locator, deltaX: number, deltaY: number): Promise<void> {
-  const { mouse } = target.page();
+/** Presses `target` and moves the pointer, without releasing it. */
+export async function startDrag(target: Locator, deltaX: number, deltaY: number): Promise<void> {
+  const page = target.page();
   const { x, y } = await getCenter(target);
-  await mouse.down();
-  // Pressable delays onPressIn, which starts a reorder, by 50 ms.
-  await target.page().waitForTimeout(300);
-  await mouse.move(x + deltaX, y + deltaY, { steps: 15 });
-  await mouse.up();
+  await page.mouse.down();
+  // Pressable delays onPressIn, which starts a reorder, by 50 ms. A timer in the page fires after that one.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve), 300)));
+  await page.mouse.move(x + deltaX, y + deltaY, { steps: 15 });
+}
+
+export async function dragBy(target: Locator, deltaX: number, deltaY: number): Promise<void> {
+  await startDrag(target, deltaX, deltaY);
+  await target.page().mouse.up();
 }

@@ -99,7 +99,7 @@ export const waypointMenuAtom = atom(null, (get, set, id: string) => {
     { icon: "trash-can-outline", label: t("common.delete"), onPress: () => set(deleteWaypointAtom, id) },
   ];
   set(menuAtom, {
-    title: t("route.waypoints.one", { number: index + 1 }),
+    title: get(waypointsAtom)[index].name ?? t("route.waypoints.one", { number: index + 1 }),
     items: items.filter((item) => item !== false),
   });
 });

@@ -1,6 +1,6 @@
 import { useAtomValue, useSetAtom } from "jotai";
 import { useEffect, type ReactNode } from "react";
-import { draft, newDraft } from "@/atoms/route/draft";
+import { draft, draftIdAtom, newDraft } from "@/atoms/route/draft";
 import { historyAtom, travelAtom } from "@/atoms/route/editing";
 import { retryHeightsAtom } from "@/atoms/route/heights";
 import { openDraftAtom } from "@/atoms/route/library";
@@ -31,6 +31,7 @@ function HeaderActions(): ReactNode {
 
 export function RouteScreen(): ReactNode {
   const loading = useStored(draft);
+  const routeId = useAtomValue(draftIdAtom);
   const retryHeights = useSetAtom(retryHeightsAtom);
   // The app may have been closed before all heights had come.
   useEffect(() => {
@@ -42,7 +43,7 @@ export function RouteScreen(): ReactNode {
       <LoadGate loading={loading}>
         <RouteMap />
         <RouteToolbar />
-        <WaypointList />
+        <WaypointList key={routeId} />
       </LoadGate>
     </Screen>
   );

@@ -3,11 +3,11 @@ import { useRef, type ReactNode } from "react";
 import { StyleSheet, View, type FlatList } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import ReorderableList from "react-native-reorderable-list";
-import { draftIdAtom } from "@/atoms/route/draft";
 import { editAtom, editWithNoticeAtom } from "@/atoms/route/editing";
 import { isRouteAtom, waypointsAtom } from "@/atoms/route/measured";
 import { SPACE } from "@/constants/layout";
 import type { Waypoint } from "@/data/route";
+import { useDragWindowSize } from "@/hooks/route/useDragWindowSize";
 import { useReveal } from "@/hooks/route/useReveal";
 import { useUniformRowLayout } from "@/hooks/route/useUniformRowLayout";
 import { t } from "@/i18n";
@@ -53,8 +53,8 @@ export function WaypointList(): ReactNode {
   const header = useRef<View>(null);
   const chart = useRef<View>(null);
   useReveal(list, header, chart);
-  const routeId = useAtomValue(draftIdAtom);
-  const { rowHeight, onRowLayout, onHeaderLayout, getItemLayout } = useUniformRowLayout(routeId, PAGE.padding);
+  const dragWindowProps = useDragWindowSize();
+  const { rowHeight, onRowLayout, onHeaderLayout, getItemLayout } = useUniformRowLayout(PAGE.padding);
 
   return (
     <ReorderableList
@@ -72,7 +72,7 @@ export function WaypointList(): ReactNode {
       panGesture={Gesture.Pan().activeOffsetY([-8, 8])}
       initialNumToRender={3}
       maxToRenderPerBatch={2}
-      windowSize={3}
+      {...dragWindowProps}
       contentContainerStyle={PAGE}
       ListHeaderComponent={
         <View ref={header} collapsable={false} onLayout={onHeaderLayout} style={styles.header}>

@@ -57,6 +57,8 @@ function WaypointContent({ id }: { id: string }): ReactNode {
       spokenLead={label}
       title={`${elevation} · ${formatDistance(waypointDistance(profile, index), unit)}`}
       note={name ?? formatPoint(waypoints[index])}
+      // All rows share one height. The menu shows the full name.
+      maxNoteLines={name === undefined ? undefined : 1}
       selected={isSelected}
       onPress={() => showWaypoint(id)}
       trail={

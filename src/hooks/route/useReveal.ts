@@ -1,12 +1,11 @@
 import { atom, useStore } from "jotai";
 import { useEffect, type RefObject } from "react";
 import type { FlatList, View } from "react-native";
-import { draftIdAtom } from "@/atoms/route/draft";
 import { importProgressAtom } from "@/atoms/route/importing";
 import { highlightAtom, userFixAtom } from "@/atoms/route/view";
 import type { Waypoint } from "@/data/route";
 
-const SHOWN_AT_THE_TOP = [draftIdAtom, atom((get) => get(importProgressAtom) !== null)];
+const isImportingAtom = atom((get) => get(importProgressAtom) !== null);
 
 /** Scrolls the route's list to whatever has just changed out of sight. */
 export function useReveal(
@@ -23,9 +22,7 @@ export function useReveal(
     const stops = [
       store.sub(highlightAtom, () => store.get(highlightAtom) && showChart()),
       store.sub(userFixAtom, () => store.get(userFixAtom) && showChart()),
-      ...SHOWN_AT_THE_TOP.map((each) =>
-        store.sub(each, () => list.current?.scrollToOffset({ offset: 0, animated: false })),
-      ),
+      store.sub(isImportingAtom, () => list.current?.scrollToOffset({ offset: 0, animated: false })),
     ];
     return () => stops.forEach((stop) => stop());
   }, [store, list, header, chart]);

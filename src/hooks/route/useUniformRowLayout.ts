@@ -12,16 +12,15 @@ interface UniformRowLayout {
 
 /**
  * Gives a virtualized list exact row offsets at any font scale. The list's own estimates ignore the header's height,
- * which leaves the viewport blank after a fast scroll. `rowHeight` is measured again when `listId` changes.
+ * which leaves the viewport blank after a fast scroll.
  */
-export function useUniformRowLayout(listId: string, paddingTop: number): UniformRowLayout {
+export function useUniformRowLayout(paddingTop: number): UniformRowLayout {
   const [headerHeight, setHeaderHeight] = useState(0);
-  const [rowHeights, setRowHeights] = useState<Partial<Record<string, number>>>({});
-  const rowHeight = rowHeights[listId] ?? 0;
+  const [rowHeight, setRowHeight] = useState(0);
 
   function onRowLayout({ nativeEvent }: LayoutChangeEvent): void {
     const height = Math.round(nativeEvent.layout.height);
-    setRowHeights((current) => (height > (current[listId] ?? 0) ? { [listId]: height } : current));
+    setRowHeight((current) => Math.max(current, height));
   }
 
   const getItemLayout: UniformRowLayout["getItemLayout"] = (_data, index) => ({
