@@ -7,8 +7,8 @@ const MOST_STEPS = 50_000;
 // No path climbs this far this steeply. An altimeter does, when it corrects itself.
 const JUMP_M = 8;
 const JUMP_GRADE = 1;
-/** A jump must also exceed this multiple of the upper-quartile step. In a coarse recording, large steps are real. */
-const JUMP_OUTLIER_FACTOR = 12;
+/** A jump must also exceed this multiple of the 90th-percentile step. In a coarse recording, large steps are real. */
+const JUMP_OUTLIER_FACTOR = 10;
 const MAX_QUANTILE_SAMPLES = 1000;
 
 // The noisier a recording, the wider it is smoothed and the larger a swing must be to count.
@@ -50,7 +50,7 @@ function removeJumps(
   // A correction can be spread over several points, so a whole run of sheer steps is weighed.
   const sheer = (i: number): number =>
     Math.abs(rises[i]) > (atM[i] - atM[i - 1]) * JUMP_GRADE ? Math.sign(rises[i]) : 0;
-  const typicalStepM = estimateQuantile(rises.length, (index) => Math.abs(rises[index]), 0.75);
+  const typicalStepM = estimateQuantile(rises.length, (index) => Math.abs(rises[index]), 0.9);
   const minJumpM = Math.max(JUMP_M, typicalStepM * JUMP_OUTLIER_FACTOR);
   for (let first = 1, end = 1; recorded && first < rises.length; first = Math.max(end, first + 1)) {
     const direction = sheer(first);
