@@ -8,17 +8,13 @@ import { formatDate } from "@/utils/format";
 import { toDraft } from "@/utils/route/saved-route";
 import { favorites } from "./favorites";
 import { pickFileAtom, shareAtom } from "./outside";
-import { askAtom, noticeAtom } from "./prompts";
+import { askAtom, noticeAtom, showMessageAtom } from "./prompts";
 import { draft } from "./route/draft";
 import { replaceDraftAtom } from "./route/editing";
 import { savedRoutes } from "./route/saved";
 import { saveAtom } from "./saving";
 import { storageAtom } from "./services";
 import { changeSettingsAtom, settings } from "./settings";
-
-const showMessageAtom = atom(null, (_get, set, title: string, message: string) => {
-  void set(askAtom, { title, message, answers: [] });
-});
 
 export const exportBackupAtom = atom(null, async (get, set) => {
   const title = t("backup.export.title");

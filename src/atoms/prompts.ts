@@ -21,6 +21,11 @@ export const askAtom = atom(null, (get, set, question: Question) => {
   });
 });
 
+/** Opens a dialog whose only button is Close. */
+export const showMessageAtom = atom(null, (_get, set, title: string, message: string) => {
+  void set(askAtom, { title, message, answers: [] });
+});
+
 /** Resolves to whether a name was given and saved. */
 export const askNameAtom = atom(null, (get, set, request: NameRequest) => {
   get(nameRequestAtom)?.close(false);

@@ -4,7 +4,7 @@ import { fileText } from "@/utils/file-text";
 import { describeImport, importGpx } from "@/utils/gpx/import-gpx";
 import { finishInSlices } from "@/utils/work";
 import { pickFileAtom } from "../outside";
-import { askAtom, noticeAtom } from "../prompts";
+import { noticeAtom, showMessageAtom } from "../prompts";
 import { newDraft } from "./draft";
 import { openDraftAtom } from "./library";
 
@@ -27,7 +27,7 @@ export const importGpxAtom = atom(null, async (_get, set) => {
   const result = await work.finally(() => set(importProgressAtom, null));
   if (!result) return;
 
-  if ("error" in result) return void set(askAtom, { title: file.name, message: result.error, answers: [] });
+  if ("error" in result) return set(showMessageAtom, file.name, result.error);
   const opened = await set(openDraftAtom, newDraft({ name: result.name, source: "gpx", waypoints: result.waypoints }));
   if (opened) set(noticeAtom, { message: describeImport(result) });
 });

@@ -10,7 +10,7 @@ import { waypointDistance } from "@/utils/route/measure";
 import { menuAtom, noticeAtom } from "../prompts";
 import { blockTapsAtom } from "../tap-guard";
 import { editAtom, editWithNoticeAtom } from "./editing";
-import { profileAtom, waypointsAtom } from "./measured";
+import { profileAtom, waypointIndexesAtom, waypointsAtom } from "./measured";
 import {
   chosenWaypointAtom,
   clearMarksAtom,
@@ -27,7 +27,7 @@ export const deleteWaypointAtom = atom(null, (_get, set, id: string) => {
 
 /** Marks a waypoint in the list, on the map and on the chart, and gives its index. */
 const markAtom = atom(null, (get, set, id: string) => {
-  const index = get(waypointsAtom).findIndex((waypoint) => waypoint.id === id);
+  const index = get(waypointIndexesAtom).get(id) ?? -1;
   set(clearMarksAtom);
   set(chosenWaypointAtom, id);
   if (index >= 0) set(cursorAtom, waypointDistance(get(profileAtom), index));

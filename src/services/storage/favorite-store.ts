@@ -1,6 +1,6 @@
 import type { Favorite } from "@/data/favorite";
 import type { KeyValueStore } from "../types";
-import { collect, keysStarting, readRecords, writeRecord, type Contents, type Opened } from "./records";
+import { collect, keysStarting, readRecords, tryReadRecord, writeRecord, type Contents, type Opened } from "./records";
 import { favoriteSchema } from "./schemas";
 
 const PREFIX = "favorite:";
@@ -15,7 +15,7 @@ export interface FavoriteStore {
 export function createFavoriteStore(store: KeyValueStore): FavoriteStore {
   return {
     list: async () => collect(await readRecords(store, await keysStarting(store, PREFIX), favoriteSchema)),
-    read: async (id) => (await readRecords(store, [PREFIX + id], favoriteSchema))[0],
+    read: (id) => tryReadRecord(store, PREFIX + id, favoriteSchema),
     save: (favorite) => writeRecord(store, PREFIX + favorite.id, favorite),
     remove: (id) => store.multiRemove([PREFIX + id]),
   };

@@ -32,6 +32,11 @@ export async function readRecord<T>(store: KeyValueStore, key: string, schema: z
   return open(await store.getItem(key), schema);
 }
 
+/** Like `readRecord`, but resolves to UNREADABLE when `store` fails. */
+export function tryReadRecord<T>(store: KeyValueStore, key: string, schema: z.ZodType<T>): Promise<Opened<T>> {
+  return readRecord(store, key, schema).catch((): Opened<T> => UNREADABLE);
+}
+
 /** In the order of the keys. One bad row fails a joint read on Android, so then each is read alone. */
 export async function readRecords<T>(store: KeyValueStore, keys: string[], schema: z.ZodType<T>): Promise<Opened<T>[]> {
   if (keys.length === 0) return [];
@@ -39,7 +44,7 @@ export async function readRecords<T>(store: KeyValueStore, keys: string[], schem
     const texts = new Map(await store.multiGet(keys));
     return keys.map((key) => open(texts.get(key) ?? null, schema));
   } catch {
-    return Promise.all(keys.map((key) => readRecord(store, key, schema).catch((): Opened<T> => UNREADABLE)));
+    return Promise.all(keys.map((key) => tryReadRecord(store, key, schema)));
   }
 }
 

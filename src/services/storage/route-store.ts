@@ -2,7 +2,16 @@ import type { Route, RouteCard } from "@/data/route";
 import { createTurns } from "@/utils/in-turn";
 import { toCard } from "@/utils/route/saved-route";
 import type { KeyValueStore } from "../types";
-import { collect, isReadable, keysStarting, readRecords, writeRecord, type Contents, type Opened } from "./records";
+import {
+  collect,
+  isReadable,
+  keysStarting,
+  readRecords,
+  tryReadRecord,
+  writeRecord,
+  type Contents,
+  type Opened,
+} from "./records";
 import { routeCardSchema, routeSchema } from "./schemas";
 
 // A route is one record. Its card only saves the list from reading it, and is made again whenever it is missing.
@@ -21,7 +30,7 @@ export interface RouteStore {
 
 export function createRouteStore(store: KeyValueStore): RouteStore {
   const inTurn = createTurns();
-  const read = async (id: string): Promise<Opened<Route>> => (await readRecords(store, [ROUTE + id], routeSchema))[0];
+  const read = (id: string): Promise<Opened<Route>> => tryReadRecord(store, ROUTE + id, routeSchema);
 
   async function writeCard(route: Route): Promise<RouteCard> {
     const card = toCard(route);

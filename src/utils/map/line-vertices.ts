@@ -18,13 +18,12 @@ function simplifyLeg({ from, lat, lon, gap }: MeasuredLeg): number[] {
 /** Returns 1 for each point of `profile` that the map needs. Every edit sends all of those to the map again. */
 export function buildVertexMask(waypoints: readonly Waypoint[], profile: Profile): Uint8Array {
   const mask = new Uint8Array(profile.lat.length).fill(1, 0, 1);
-  let legOffset = 1;
   for (let waypointIndex = 1; waypointIndex < waypoints.length; waypointIndex++) {
     const leg = measureLeg(waypoints[waypointIndex - 1], waypoints[waypointIndex]);
     const indexes = indexesByLeg.get(leg) ?? simplifyLeg(leg);
     indexesByLeg.set(leg, indexes);
+    const legOffset = profile.waypointAt[waypointIndex - 1] + 1;
     for (const index of indexes) mask[legOffset + index] = 1;
-    legOffset += leg.lat.length;
   }
   return mask;
 }
