@@ -76,7 +76,8 @@ export const restoreBackupAtom = atom(null, async (get, set) => {
   const backup = parseBackup(text);
   if (typeof backup === "string") return set(showMessageAtom, file.name, t(`backup.errors.${backup}`));
 
-  const plan = await planRestore(backup, get(storageAtom), get(settings.value));
+  const plan = await planRestore(backup, get(storageAtom), get(settings.value)).catch(() => null);
+  if (!plan) return set(showMessageAtom, t("backup.restore.title"), t("storage.readFailed"));
   const contents = t("backup.restore.contents", { date: formatDate(backup.createdAt), list: formatContents(backup) });
   const changes = formatContents(plan);
   if (changes === "")

@@ -95,6 +95,12 @@ describe("restore on a new phone", () => {
     expect(app.services.store.rows).toEqual({});
   });
 
+  test("reports a storage read failure", async () => {
+    app.services.store.getAllKeys = () => Promise.reject(new Error("database is locked"));
+    await app.previewBackup(backupText);
+    expect(app.question.message).toContain("storage could not be read");
+  });
+
   test("reports a restore that a full disk interrupted", async () => {
     app.services.store.capacityBytes = 400;
     await app.restoreBackup(backupText);
