@@ -16,18 +16,20 @@ export interface TableHeader extends Record<Axis, CoordinateColumns> {
   delimiter: string;
   columnCount: number;
   nameIndex: number;
+  /** The columns are headed "Northing" and "Easting", so their values may be meters on a grid. */
+  mayBeProjected: boolean;
 }
 
 // Patterns for normalized headings, in order of precedence.
 const COORDINATE_HEADINGS = {
   lat: [
     /\b(?:lat|latdd|latitud(?:e|ine)?|breitengrad)\b/,
-    /\b(?:breite|northing)\b|^(?:north|n)(?: deg)?$/,
+    /\b(?:breite|northing)\b|^(?:north|n)(?: (?:deg(?:rees)?|dd|decimal|wgs))*$/,
     /\by(?:coord)?\b/,
   ],
   lon: [
     /\b(?:lon|long?dd|lng|longitud(?:e|ine)?|laengengrad)\b/,
-    /\b(?:long|laenge|easting)\b|^(?:east|e)(?: deg)?$/,
+    /\b(?:long|laenge|easting)\b|^(?:east|e)(?: (?:deg(?:rees)?|dd|decimal|wgs))*$/,
     /\bx(?:coord)?\b/,
   ],
 };
@@ -99,10 +101,18 @@ export function parseHeader(text: string): TableHeader | null {
   if (!lat || !lon || lat.degreesIndex === lon.degreesIndex) return null;
 
   const indexes = [lat.degreesIndex, lon.degreesIndex];
-  const isSentence = delimiter === " " && (Math.abs(indexes[0] - indexes[1]) > 1 || headings.includes("north"));
-  const isData = "lat" in readLine(text) || (/^(?:north|n)$/.test(headings[lat.degreesIndex]) && /\d/.test(text));
+  const isSentence =
+    delimiter === " " && (Math.abs(indexes[0] - indexes[1]) > 1 || headings.join(" ").includes("north east"));
+  const isData = "lat" in readLine(text) || (/^(?:north|n)$/.test(headings[lat.degreesIndex]) && /\b\d/.test(text));
   if (isSentence || isData) return null;
 
   const otherHeadings = headings.map((heading, index) => (indexes.includes(index) ? "" : heading));
-  return { delimiter, columnCount: cells.length, lat, lon, nameIndex: findColumnIndex(otherHeadings, NAME_HEADINGS) };
+  return {
+    delimiter,
+    columnCount: cells.length,
+    lat,
+    lon,
+    nameIndex: findColumnIndex(otherHeadings, NAME_HEADINGS),
+    mayBeProjected: headings[lat.degreesIndex].startsWith("northing"),
+  };
 }

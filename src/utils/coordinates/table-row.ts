@@ -6,6 +6,9 @@ import { validatePair, readLine, type LineResult } from "./read-line";
 import { splitCells, type CoordinateColumns, type TableHeader } from "./table-header";
 import type { Axis, Refusal } from "./types";
 
+/** Meters have at most four decimals. Surveyed degrees have more. */
+const GRID_VALUE = /^[+-]?\d+(?:[.,]\d{1,4})?$/;
+
 /** Commas and spaces also occur inside names and numbers, so with those delimiters the cell count must match. */
 function matchesHeader(cells: string[], { delimiter, columnCount, lat, lon }: TableHeader): boolean {
   if (delimiter === " ")
@@ -55,6 +58,9 @@ export function parseRow(text: string, header: TableHeader): LineResult {
   const lon = parseCoordinate(plainCells, header, "lon");
   if (typeof lat !== "number") return lat;
   if (typeof lon !== "number") return lon;
+
+  if (header.mayBeProjected && [latIndex, lonIndex].every((index) => GRID_VALUE.test(plainCells[index])))
+    return { problem: "projected" };
 
   const isNameCell = (cell: string, index: number): boolean =>
     index !== latIndex && index !== lonIndex && /[^-+\d\s.,:]/.test(cell) && !/^[NSEW]$/i.test(cell);

@@ -125,6 +125,9 @@ describe("tables and GIS text", () => {
     ["hemisphere columns in front", "GPSLatitudeRef,GPSLatitude,GPSLongitudeRef,GPSLongitude\nS,13.5,W,72.25"],
     ["the headings xcoord and ycoord", "xcoord\tycoord\n-72.25\t-13.5"],
     ["the headings E and N", "E\tN\n-72.25\t-13.5"],
+    ["space-separated East and North", "East North\n-72.25 -13.5"],
+    ["East and North with a unit", "East (WGS84)\tNorth (WGS84)\n-72.25\t-13.5"],
+    ["precise degrees under Easting and Northing", "Easting\tNorthing\n-72.250000\t-13.500000"],
     ["German headings", "Länge;Breite\n-72,25;-13,5"],
     ["grouped thousands before the coordinates", "Peak\t6,271\t20,574\t13°30′00″S 72°15′00″W"],
     ["a one-point MultiPoint", "MultiPoint ((-72.25 -13.5))"],
@@ -135,6 +138,13 @@ describe("tables and GIS text", () => {
 
   test.each(["North East corner", "North gate\t\t\tlost, east wall rebuilt"])("%j is not a header", (line) => {
     expect(readPairs(`46.51, 8.25\n${line}\n46.53, 8.27`)).toHaveLength(2);
+  });
+
+  test("a site grid is not read as degrees", () => {
+    expect(readPaste("Pt\tNorthing\tEasting\n1\t50.000\t100.000")).toMatchObject({
+      points: [],
+      invalidLines: [{ lineNo: 2, problem: "projected" }],
+    });
   });
 
   test("a point number column takes precedence over a code column as the name", () => {
